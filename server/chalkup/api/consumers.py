@@ -1,0 +1,150 @@
+"""WebSocket endpoints. The client offers the subprotocols `bearer` and `<token>`.
+
+Every message from the client is a heartbeat. It repeats the access check and the subscriptions,
+which repairs both after a lost message or a Redis restart.
+"""
+
+from typing import Any
+from uuid import UUID
+
+from channels.db import database_sync_to_async
+from channels.generic.websocket import AsyncWebsocketConsumer
+from django.urls import path, re_path
+
+from chalkup.accounts.models import Profile
+from chalkup.accounts.tokens import find_device_token
+from chalkup.core.errors import NotFoundError
+from chalkup.core.publishing import (
+    encode_frame,
+    get_access_topic,
+    get_group_topic,
+    get_match_topic,
+    get_profile_topic,
+)
+from chalkup.groups.selectors import list_group_ids, list_memberships
+from chalkup.matches.access import get_match_for_member
+from chalkup.matches.models import Match
+from chalkup.matches.serializers import MatchSerializer
+
+BEARER_SUBPROTOCOL = "bearer"
+ACCESS_DENIED_CLOSE_CODE = 4403
+
+
+class AuthenticatedConsumer(AsyncWebsocketConsumer):
+    profile: Profile
+    topics: frozenset[str] = frozenset()
+
+    def list_topics(self) -> set[str]:
+        """Return the topics to subscribe to, or raise `NotFoundError` to deny access."""
+        raise NotImplementedError
+
+    def build_initial_frame(self) -> str:
+        raise NotImplementedError
+
+    def build_heartbeat_frame(self) -> str:
+        return encode_frame("pong", {})
+
+    async def connect(self) -> None:
+        # Subscribing before the first read means that no change falls between the two.
+        if await self.update_subscriptions():
+            await self.accept(BEARER_SUBPROTOCOL)
+            await self.send(await database_sync_to_async(self.build_initial_frame)())
+
+    async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
+        if await self.update_subscriptions():
+            await self.send(self.build_heartbeat_frame())
+
+    async def disconnect(self, code: int) -> None:
+        await self.set_topics(frozenset())
+
+    async def forward_frame(self, message: dict[str, str]) -> None:
+        # A frame can already be queued for this consumer when its subscription ends.
+        if message["topic"] in self.topics:
+            await self.send(message["text"])
+
+    async def recheck_access(self, message: dict[str, str]) -> None:
+        await self.update_subscriptions()
+
+    async def update_subscriptions(self) -> bool:
+        """Subscribe to the permitted topics. Close the socket and return False if there is none."""
+        await self.set_topics(await database_sync_to_async(self.list_permitted_topics)())
+        if not self.topics:
+            await self.close(ACCESS_DENIED_CLOSE_CODE)
+        return bool(self.topics)
+
+    async def set_topics(self, topics: frozenset[str]) -> None:
+        removed_topics, self.topics = self.topics - topics, topics
+        for topic in removed_topics:
+            await self.channel_layer.group_discard(topic, self.channel_name)
+        for topic in topics:
+            await self.channel_layer.group_add(topic, self.channel_name)
+
+    def list_permitted_topics(self) -> frozenset[str]:
+        scheme, *tokens = self.scope.get("subprotocols") or [""]
+        is_bearer = scheme == BEARER_SUBPROTOCOL and len(tokens) == 1
+        device_token = find_device_token(tokens[0]) if is_bearer else None
+        if device_token is None:
+            return frozenset()
+
+        self.profile = device_token.profile
+        try:
+            return frozenset({get_access_topic(self.profile.id), *self.list_topics()})
+        except NotFoundError:
+            return frozenset()
+
+
+class MatchConsumer(AuthenticatedConsumer):
+    """Sends the whole match on connect and after every change."""
+
+    revision: int
+
+    @property
+    def match_id(self) -> UUID:
+        match_id: UUID = self.scope["url_route"]["kwargs"]["match_id"]
+        return match_id
+
+    def list_topics(self) -> set[str]:
+        group_ids = list_memberships(self.profile.id).values("group_id")
+        matches = Match.objects.filter(id=self.match_id, group_id__in=group_ids)
+        revision = matches.values_list("revision", flat=True).first()
+        if revision is None:
+            raise NotFoundError
+        self.revision = revision
+        return {get_match_topic(self.match_id)}
+
+    def build_initial_frame(self) -> str:
+        match = get_match_for_member(match_id=self.match_id, profile=self.profile)
+        return encode_frame("match", MatchSerializer(match).data)
+
+    def build_heartbeat_frame(self) -> str:
+        return encode_frame("pong", {"revision": self.revision})
+
+
+class ProfileConsumer(AuthenticatedConsumer):
+    """Sends the profile's notifications and the changes in its groups."""
+
+    def list_topics(self) -> set[str]:
+        group_topics = {get_group_topic(group_id) for group_id in list_group_ids(self.profile.id)}
+        return {get_profile_topic(self.profile.id), *group_topics}
+
+    def build_initial_frame(self) -> str:
+        return encode_frame("subscribed", {})
+
+    async def update_subscriptions(self) -> bool:
+        previous_topics = self.topics
+        has_access = await super().update_subscriptions()
+        if has_access and previous_topics and previous_topics != self.topics:
+            await self.send(encode_frame("memberships_changed", {}))
+        return has_access
+
+
+class UnknownPathConsumer(AsyncWebsocketConsumer):
+    async def connect(self) -> None:
+        await self.close()
+
+
+websocket_urlpatterns: list[Any] = [
+    path("ws/matches/<uuid:match_id>", MatchConsumer.as_asgi()),
+    path("ws/profile", ProfileConsumer.as_asgi()),
+    re_path("", UnknownPathConsumer.as_asgi()),
+]

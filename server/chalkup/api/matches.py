@@ -1,0 +1,93 @@
+from collections.abc import Callable
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+from django.urls import URLPattern, path
+from drf_spectacular.utils import extend_schema
+from rest_framework import serializers
+from rest_framework.request import Request
+from rest_framework.response import Response
+
+from chalkup.api.base import ApiView
+from chalkup.core.formats import MatchFormat
+from chalkup.core.serializers import Serializer
+from chalkup.matches.access import get_match_for_member
+from chalkup.matches.models import DISPUTE_REASON_MAX_LENGTH, Match
+from chalkup.matches.serializers import MatchSerializer
+from chalkup.matches.services.disputes import dispute_match
+from chalkup.matches.services.requests import (
+    abandon_match,
+    accept_match,
+    decline_match,
+    request_match,
+)
+from chalkup.workflows.match_results import confirm_match, reopen_match, void_match
+
+
+class CreateMatchSerializer(Serializer):
+    group_id = serializers.UUIDField()
+    opponent_id = serializers.UUIDField()
+    format = serializers.ChoiceField(MatchFormat.choices, source="match_format")
+
+
+class ConfirmMatchSerializer(Serializer):
+    score_revision = serializers.IntegerField(
+        min_value=0, required=False, help_text="Omit it to confirm the current result."
+    )
+
+
+class DisputeMatchSerializer(Serializer):
+    reason = serializers.CharField(
+        max_length=DISPUTE_REASON_MAX_LENGTH, allow_blank=True, default=""
+    )
+
+
+class MatchListView(ApiView):
+    @extend_schema(
+        operation_id="request_match",
+        request=CreateMatchSerializer,
+        responses={201: MatchSerializer},
+    )
+    def post(self, request: Request) -> Response:
+        match = request_match(profile=self.profile, **self.validate_body(CreateMatchSerializer))
+        return Response(MatchSerializer(match).data, status=HTTPStatus.CREATED)
+
+
+class MatchView(ApiView):
+    @extend_schema(operation_id="get_match", responses=MatchSerializer)
+    def get(self, request: Request, match_id: UUID) -> Response:
+        match = get_match_for_member(match_id=match_id, profile=self.profile)
+        return Response(MatchSerializer(match).data)
+
+
+def build_action_route(
+    action: str,
+    service: Callable[..., Match],
+    body_serializer: type[Serializer] | None = None,
+) -> URLPattern:
+    """Return the route `POST /matches/:id/<action>`, which calls `service` with its body."""
+
+    class MatchActionView(ApiView):
+        @extend_schema(
+            operation_id=service.__name__, request=body_serializer, responses=MatchSerializer
+        )
+        def post(self, request: Request, match_id: UUID) -> Response:
+            body: dict[str, Any] = self.validate_body(body_serializer) if body_serializer else {}
+            match = service(match_id=match_id, profile=self.profile, **body)
+            return Response(MatchSerializer(match).data)
+
+    return path(f"matches/<uuid:match_id>/{action}", MatchActionView.as_view())
+
+
+urlpatterns = [
+    path("matches", MatchListView.as_view()),
+    path("matches/<uuid:match_id>", MatchView.as_view()),
+    build_action_route("accept", accept_match),
+    build_action_route("decline", decline_match),
+    build_action_route("abandon", abandon_match),
+    build_action_route("confirm", confirm_match, ConfirmMatchSerializer),
+    build_action_route("dispute", dispute_match, DisputeMatchSerializer),
+    build_action_route("reopen", reopen_match),
+    build_action_route("void", void_match),
+]

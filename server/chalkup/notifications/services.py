@@ -1,0 +1,38 @@
+from collections.abc import Iterable
+from uuid import UUID
+
+from django.db import transaction
+
+from chalkup.notifications.models import TYPE_BY_MESSAGE_KEY, MessageKey, Notification
+from chalkup.notifications.tasks import deliver_notifications
+
+
+def build_notifications(
+    *,
+    recipient_ids: Iterable[UUID],
+    group_id: UUID,
+    message_key: MessageKey,
+    ref_id: UUID,
+    actor_id: UUID | None,
+) -> list[Notification]:
+    """Return one unsaved notification for each distinct recipient other than the actor."""
+    return [
+        Notification(
+            profile_id=recipient_id,
+            group_id=group_id,
+            type=TYPE_BY_MESSAGE_KEY[message_key],
+            message_key=message_key,
+            ref_id=ref_id,
+            actor_id=actor_id,
+        )
+        for recipient_id in set(recipient_ids) - {actor_id}
+    ]
+
+
+def send_notifications(notifications: list[Notification]) -> None:
+    """Store the rows in the current transaction, and queue their delivery when it commits."""
+    if not notifications:
+        return
+    Notification.objects.bulk_create(notifications)
+    notification_ids = [str(notification.id) for notification in notifications]
+    transaction.on_commit(lambda: deliver_notifications.delay(notification_ids), robust=True)

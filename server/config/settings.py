@@ -1,0 +1,138 @@
+"""Production settings. `dev.settings` and `testing.settings` extend them."""
+
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+import environ
+
+env = environ.Env()
+
+BASE_DIR = Path(__file__).resolve().parent.parent
+
+SECRET_KEY = env.str("SECRET_KEY")
+ALLOWED_HOSTS = env.list("ALLOWED_HOSTS")
+REDIS_URL = env.str("REDIS_URL")
+
+INSTALLED_APPS = [
+    "django.contrib.postgres",
+    "rest_framework",
+    "drf_spectacular",
+    "chalkup.accounts",
+    "chalkup.billing",
+    "chalkup.groups",
+    "chalkup.notifications",
+    "chalkup.matches",
+    "chalkup.workflows",
+]
+MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
+ROOT_URLCONF = "config.urls"
+ASGI_APPLICATION = "config.asgi.application"
+DEFAULT_AUTO_FIELD = "django.db.models.BigAutoField"
+LANGUAGE_CODE = "en-gb"
+TIME_ZONE = "UTC"
+USE_I18N = False
+
+SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
+SECURE_SSL_REDIRECT = True
+SECURE_REDIRECT_EXEMPT = [r"^health$"]
+SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+DATA_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
+
+DATABASES: dict[str, dict[str, Any]] = {"default": env.db("DATABASE_URL")}
+DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
+DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
+    "min_size": 1,
+    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+    "timeout": 8,
+}
+
+CACHES: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "django.core.cache.backends.redis.RedisCache",
+        "LOCATION": REDIS_URL,
+        "OPTIONS": {"socket_timeout": 1, "socket_connect_timeout": 1},
+    }
+}
+
+CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
+    "default": {
+        "BACKEND": "channels_redis.core.RedisChannelLayer",
+        # redis-py's default socket_timeout is shorter than the layer's blocking read, and its
+        # default pool has 100 connections.
+        "CONFIG": {
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1000}]
+        },
+    }
+}
+
+CELERY_BROKER_URL = REDIS_URL
+CELERY_TASK_IGNORE_RESULT = True
+# Without these, a Redis that accepts connections but never replies blocks `delay()` for 40 s.
+CELERY_TASK_PUBLISH_RETRY = False
+CELERY_BROKER_TRANSPORT_OPTIONS = {
+    "socket_timeout": 1,
+    "socket_connect_timeout": 1,
+    "max_retries": 0,
+}
+CELERY_BEAT_SCHEDULE = {
+    "expire-match-requests": {
+        "task": "chalkup.matches.tasks.expire_match_requests",
+        "schedule": timedelta(minutes=1),
+    },
+    "confirm-overdue-matches": {
+        "task": "chalkup.workflows.tasks.confirm_overdue_matches",
+        "schedule": timedelta(minutes=1),
+    },
+    "delete-expired-credentials": {
+        "task": "chalkup.accounts.tasks.delete_expired_credentials",
+        "schedule": timedelta(hours=1),
+    },
+}
+
+vars().update(env.email("EMAIL_URL"))
+EMAIL_TIMEOUT = 10
+DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"Chalkup <no-reply@{ALLOWED_HOSTS[0]}>")
+
+# Provider name -> dotted path of a function that returns a `VerifiedIdentity`.
+IDENTITY_PROVIDERS: dict[str, str] = {}
+# Store name -> dotted path of a function that returns the `Plan` that a purchase grants.
+BILLING_STORES: dict[str, str] = {}
+
+# Scope -> (request count, window). A whole pub shares one IP address, so those limits are high.
+RATE_LIMITS = {
+    "sign_in_code_per_email": (5, timedelta(minutes=15)),
+    "sign_in_per_ip_address": (600, timedelta(minutes=15)),
+    "join_per_profile": (10, timedelta(minutes=10)),
+    "join_per_ip_address": (600, timedelta(minutes=10)),
+}
+
+REST_FRAMEWORK = {
+    "DEFAULT_AUTHENTICATION_CLASSES": ["chalkup.api.authentication.BearerAuthentication"],
+    "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
+    "DEFAULT_PARSER_CLASSES": ["chalkup.api.parsers.DepthLimitedJSONParser"],
+    "DEFAULT_RENDERER_CLASSES": ["rest_framework.renderers.JSONRenderer"],
+    "DEFAULT_SCHEMA_CLASS": "drf_spectacular.openapi.AutoSchema",
+    "EXCEPTION_HANDLER": "chalkup.api.errors.handle_exception",
+    "NUM_PROXIES": env.int("PROXY_COUNT", default=1),
+    "TEST_REQUEST_DEFAULT_FORMAT": "json",
+    "UNAUTHENTICATED_USER": None,
+    # The leaderboard uses `?format=`, which DRF reserves by default.
+    "URL_FORMAT_OVERRIDE": None,
+}
+
+SPECTACULAR_SETTINGS = {
+    "TITLE": "Chalkup API",
+    "VERSION": "1.0.0",
+    "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    # Replaces the default hook that extracts enums into components, so enums stay inline.
+    "POSTPROCESSING_HOOKS": ["chalkup.api.schema.add_error_responses"],
+}
+
+LOGGING = {
+    "version": 1,
+    "disable_existing_loggers": False,
+    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "root": {"handlers": ["console"], "level": "WARNING"},
+}

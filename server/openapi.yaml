@@ -1,0 +1,1558 @@
+openapi: 3.0.3
+info:
+  title: Chalkup API
+  version: 1.0.0
+paths:
+  /auth/code:
+    post:
+      operationId: send_code
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SendCodeRequest'
+        required: true
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/providers:
+    get:
+      operationId: list_providers
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - auth
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ProviderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/sign-out:
+    post:
+      operationId: sign_out
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - auth
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/social:
+    post:
+      operationId: sign_in_with_provider
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/SocialSignInRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /auth/verify:
+    post:
+      operationId: verify_code
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - auth
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VerifyCodeRequest'
+        required: true
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Session'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /billing/purchases:
+    post:
+      operationId: record_purchase
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - billing
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PurchaseRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups:
+    get:
+      operationId: list_groups
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: create_group
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GroupNameRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}:
+    get:
+      operationId: get_group
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: rename_group
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGroupNameRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/join-code:
+    post:
+      operationId: regenerate_join_code
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/live-matches:
+    get:
+      operationId: list_live_matches
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/matches:
+    get:
+      operationId: list_recent_matches
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/members:
+    get:
+      operationId: list_members
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/members/{profile_id}:
+    patch:
+      operationId: update_member
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateMemberRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Member'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: remove_member
+      description: Remove a member or, with the caller's own id, leave the group.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/owner:
+    post:
+      operationId: transfer_ownership
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TransferOwnershipRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/join:
+    post:
+      operationId: join_group
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/JoinGroupRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /health:
+    get:
+      operationId: get_health
+      description: Answer 200 while PostgreSQL answers, and report Redis in the body.
+      tags:
+      - health
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Health'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches:
+    post:
+      operationId: request_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateMatchRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}:
+    get:
+      operationId: get_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/abandon:
+    post:
+      operationId: abandon_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/accept:
+    post:
+      operationId: accept_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/confirm:
+    post:
+      operationId: confirm_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmMatchRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/decline:
+    post:
+      operationId: decline_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/default:
+    post:
+      operationId: declare_default
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DeclareDefaultRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: remove_default
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/dispute:
+    post:
+      operationId: dispute_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/DisputeMatchRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/racks:
+    post:
+      operationId: record_rack
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/RecordRackRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/racks/last:
+    delete:
+      operationId: undo_rack
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: query
+        name: client_id
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 64
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/reopen:
+    post:
+      operationId: reopen_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/void:
+    post:
+      operationId: void_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /notifications:
+    get:
+      operationId: list_notifications
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/NotificationPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /profile:
+    get:
+      operationId: get_profile
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - profile
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: update_profile
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - profile
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedUpdateProfileRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /profile/open-matches:
+    get:
+      operationId: list_open_matches
+      description: List the caller's unfinished matches, and the disputes that they
+        can rule on.
+      tags:
+      - profile
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+components:
+  schemas:
+    ConfirmMatchRequest:
+      type: object
+      properties:
+        score_revision:
+          type: integer
+          minimum: 0
+          description: Omit it to confirm the current result.
+    CreateMatchRequest:
+      type: object
+      properties:
+        group_id:
+          type: string
+          format: uuid
+        opponent_id:
+          type: string
+          format: uuid
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+      required:
+      - format
+      - group_id
+      - opponent_id
+    DeclareDefaultRequest:
+      type: object
+      properties:
+        loser_id:
+          type: string
+          format: uuid
+      required:
+      - loser_id
+    DisputeMatchRequest:
+      type: object
+      properties:
+        reason:
+          type: string
+          default: ''
+          maxLength: 200
+    Group:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        join_code:
+          type: string
+        owner_id:
+          type: string
+          format: uuid
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+        member_count:
+          type: integer
+        match_count:
+          type: integer
+          description: Confirmed matches.
+        unread_count:
+          type: integer
+          description: The caller's unread notifications.
+      required:
+      - id
+      - join_code
+      - match_count
+      - member_count
+      - name
+      - owner_id
+      - role
+      - unread_count
+    GroupNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 3
+          maxLength: 40
+      required:
+      - name
+    Health:
+      type: object
+      properties:
+        database:
+          enum:
+          - ok
+          type: string
+          x-spec-enum-id: 1a8344f4f44a3351
+        redis:
+          enum:
+          - ok
+          - unavailable
+          type: string
+          x-spec-enum-id: 5ac1dd1eaaeac543
+      required:
+      - database
+      - redis
+    JoinGroupRequest:
+      type: object
+      properties:
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - code
+    Match:
+      type: object
+      description: A match with its counted racks. It is the same for every member
+        of the group.
+      properties:
+        id:
+          type: string
+          format: uuid
+        group_id:
+          type: string
+          format: uuid
+        player_a:
+          allOf:
+          - $ref: '#/components/schemas/Player'
+          readOnly: true
+        player_b:
+          allOf:
+          - $ref: '#/components/schemas/Player'
+          readOnly: true
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        target:
+          type: integer
+        state:
+          enum:
+          - pending_start
+          - live
+          - awaiting_confirm
+          - confirmed
+          - disputed
+          - void
+          - declined
+          type: string
+          x-spec-enum-id: 6c376280aaf7d12a
+        close_reason:
+          enum:
+          - declined
+          - cancelled
+          - expired
+          - abandoned
+          - admin_voided
+          - member_left
+          - entrant_withdrawn
+          - fixture_reset
+          - tournament_cancelled
+          - ''
+          type: string
+          x-spec-enum-id: 51b638dfe4531d75
+        score_a:
+          type: integer
+        score_b:
+          type: integer
+        winner_id:
+          type: string
+          format: uuid
+          nullable: true
+        by_default:
+          type: boolean
+        racks:
+          type: array
+          items:
+            $ref: '#/components/schemas/Rack'
+          readOnly: true
+        last_undone_rack:
+          allOf:
+          - $ref: '#/components/schemas/Rack'
+          nullable: true
+          readOnly: true
+        confirmed_a:
+          type: boolean
+        confirmed_b:
+          type: boolean
+        abandon_requested_by_id:
+          type: string
+          format: uuid
+          nullable: true
+        disputed_by_id:
+          type: string
+          format: uuid
+          nullable: true
+        dispute_reason:
+          type: string
+        admin_action:
+          enum:
+          - started
+          - scored
+          - confirmed
+          - reopened
+          - voided
+          - ''
+          type: string
+          x-spec-enum-id: 55206f782ba5d42e
+        admin:
+          allOf:
+          - $ref: '#/components/schemas/Player'
+          nullable: true
+          readOnly: true
+        tournament_id:
+          type: string
+          format: uuid
+          nullable: true
+        tournament_fixture_id:
+          type: string
+          format: uuid
+          nullable: true
+        tournament_name:
+          type: string
+        fixture_label:
+          type: string
+        revision:
+          type: integer
+        score_revision:
+          type: integer
+        created_at:
+          type: string
+          format: date-time
+        expires_at:
+          type: string
+          format: date-time
+          nullable: true
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          nullable: true
+        auto_confirm_at:
+          type: string
+          format: date-time
+          nullable: true
+        confirmed_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - abandon_requested_by_id
+      - admin
+      - admin_action
+      - auto_confirm_at
+      - by_default
+      - close_reason
+      - confirmed_a
+      - confirmed_at
+      - confirmed_b
+      - created_at
+      - dispute_reason
+      - disputed_by_id
+      - ended_at
+      - expires_at
+      - fixture_label
+      - format
+      - group_id
+      - id
+      - last_undone_rack
+      - player_a
+      - player_b
+      - racks
+      - revision
+      - score_a
+      - score_b
+      - score_revision
+      - started_at
+      - state
+      - target
+      - tournament_fixture_id
+      - tournament_id
+      - tournament_name
+      - winner_id
+    MatchPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Match'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    Member:
+      type: object
+      properties:
+        profile_id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+        allowed_formats:
+          type: array
+          items:
+            enum:
+            - r3
+            - r5
+            - r7
+            - r9
+            - single
+            type: string
+            x-spec-enum-id: a370f1a6303f1e25
+        division:
+          type: object
+          additionalProperties:
+            type: string
+        joined_at:
+          type: string
+          format: date-time
+      required:
+      - allowed_formats
+      - display_name
+      - division
+      - joined_at
+      - profile_id
+      - role
+    Notification:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        type:
+          enum:
+          - invite
+          - match_request
+          - confirm
+          - dispute
+          type: string
+          x-spec-enum-id: 768867b5796c5246
+        message_key:
+          enum:
+          - tournament_invitation
+          - match_requested
+          - fixture_ready
+          - confirmation_requested
+          - match_disputed
+          - admin_started
+          - admin_confirmed
+          - admin_reopened
+          - admin_voided
+          type: string
+          x-spec-enum-id: b2c273479a5c37e3
+        ref_id:
+          type: string
+          format: uuid
+        group_id:
+          type: string
+          format: uuid
+        read:
+          type: boolean
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - created_at
+      - group_id
+      - id
+      - message_key
+      - read
+      - ref_id
+      - type
+    NotificationPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    PatchedGroupNameRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 3
+          maxLength: 40
+    PatchedUpdateMemberRequest:
+      type: object
+      properties:
+        role:
+          enum:
+          - admin
+          - member
+          type: string
+          x-spec-enum-id: 13f41d897b84c2c5
+        allowed_formats:
+          type: array
+          items:
+            enum:
+            - r3
+            - r5
+            - r7
+            - r9
+            - single
+            type: string
+            x-spec-enum-id: a370f1a6303f1e25
+    PatchedUpdateProfileRequest:
+      type: object
+      properties:
+        display_name:
+          type: string
+          minLength: 2
+          maxLength: 24
+    Player:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        is_member:
+          type: boolean
+      required:
+      - display_name
+      - id
+      - is_member
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        email:
+          type: string
+        plan:
+          enum:
+          - free
+          - player
+          - club
+          type: string
+          x-spec-enum-id: d85174075641c93f
+        free_matches_used:
+          type: integer
+      required:
+      - display_name
+      - email
+      - free_matches_used
+      - id
+      - plan
+    ProviderList:
+      type: object
+      properties:
+        providers:
+          type: array
+          items:
+            type: string
+      required:
+      - providers
+    PurchaseRequest:
+      type: object
+      properties:
+        store:
+          type: string
+          minLength: 1
+          maxLength: 16
+        purchase_token:
+          type: string
+          minLength: 1
+          maxLength: 4096
+      required:
+      - purchase_token
+      - store
+    Rack:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        seq:
+          type: integer
+        winner_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - normal
+          - golden_break
+          - whitewash
+          - black_ball_loss
+          type: string
+          x-spec-enum-id: 6207a352193b3f91
+        entered_by:
+          type: string
+          format: uuid
+        client_id:
+          type: string
+        merged_client_ids:
+          type: array
+          items:
+            type: string
+        undone_by:
+          type: string
+          format: uuid
+          nullable: true
+        created_at:
+          type: string
+          format: date-time
+      required:
+      - client_id
+      - created_at
+      - entered_by
+      - id
+      - kind
+      - merged_client_ids
+      - seq
+      - undone_by
+      - winner_id
+    RecordRackRequest:
+      type: object
+      properties:
+        client_id:
+          type: string
+          minLength: 1
+          maxLength: 64
+        winner_id:
+          type: string
+          format: uuid
+        kind:
+          enum:
+          - normal
+          - golden_break
+          - whitewash
+          - black_ball_loss
+          type: string
+          x-spec-enum-id: 6207a352193b3f91
+          default: normal
+        seq:
+          type: integer
+          minimum: 1
+          nullable: true
+          description: The rack number that the phone showed. Omit it to append the
+            rack.
+      required:
+      - client_id
+      - winner_id
+    SendCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+      required:
+      - email
+    Session:
+      type: object
+      properties:
+        token:
+          type: string
+        profile:
+          $ref: '#/components/schemas/Profile'
+      required:
+      - profile
+      - token
+    SocialSignInRequest:
+      type: object
+      properties:
+        provider:
+          type: string
+          minLength: 1
+          maxLength: 16
+        id_token:
+          type: string
+          minLength: 1
+          maxLength: 8192
+      required:
+      - id_token
+      - provider
+    TransferOwnershipRequest:
+      type: object
+      properties:
+        profile_id:
+          type: string
+          format: uuid
+      required:
+      - profile_id
+    VerifyCodeRequest:
+      type: object
+      properties:
+        email:
+          type: string
+          format: email
+          minLength: 1
+          maxLength: 254
+        code:
+          type: string
+          minLength: 1
+          maxLength: 64
+      required:
+      - code
+      - email
+    Error:
+      type: object
+      required:
+      - error
+      properties:
+        error:
+          type: object
+          required:
+          - code
+          - message
+          properties:
+            code:
+              type: string
+            message:
+              type: string
+            fields:
+              type: object
+              additionalProperties:
+                type: array
+                items:
+                  type: string
+  securitySchemes:
+    tokenAuth:
+      type: http
+      scheme: bearer
+  responses:
+    Error:
+      description: The request was refused or could not be served.
+      content:
+        application/json:
+          schema:
+            $ref: '#/components/schemas/Error'
