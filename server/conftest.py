@@ -26,6 +26,12 @@ def player_b(group):
 
 
 @pytest.fixture
+def spectator(group):
+    """A plain member who plays in none of the fixtures' matches."""
+    return add_member(group, display_name="Tom Reid")
+
+
+@pytest.fixture
 def live_match(group, player_a, player_b):
     """A Race to 3 at 0-0."""
     return start_match(group, player_a, player_b)

@@ -1,0 +1,82 @@
+"""Every route that reads or changes a group's data, with a valid request for each.
+
+The access and input tests run against each row. Add a row with every such route, and add a new
+`{placeholder}` to the `route_ids` fixture.
+"""
+
+from dataclasses import dataclass, field
+from urllib.parse import urlsplit
+
+import pytest
+
+
+@dataclass(frozen=True)
+class Route:
+    method: str
+    url: str
+    body: dict = field(default_factory=dict)
+    # Whether a plain member who does not play in the match may call it.
+    is_open_to_members: bool = False
+
+    @property
+    def path(self):
+        return urlsplit(self.url).path
+
+    def send_request(self, client, ids, **body_overrides):
+        body = {**fill_placeholders(self.body, ids), **body_overrides}
+        return getattr(client, self.method)(fill_placeholders(self.url, ids), body or None)
+
+
+def fill_placeholders(value, ids):
+    if isinstance(value, dict):
+        return {name: fill_placeholders(item, ids) for name, item in value.items()}
+    if isinstance(value, list):
+        return [fill_placeholders(item, ids) for item in value]
+    return value.format(**ids) if isinstance(value, str) else value
+
+
+def parametrize_routes(routes):
+    return pytest.mark.parametrize("route", routes, ids=lambda route: f"{route.method} {route.url}")
+
+
+GROUP_ROUTES = [
+    # Groups
+    Route("get", "/groups/{group_id}", is_open_to_members=True),
+    Route("patch", "/groups/{group_id}", {"name": "Friday Pool"}),
+    Route("post", "/groups/{group_id}/join-code"),
+    Route("post", "/groups/{group_id}/owner", {"profile_id": "{profile_id}"}),
+    # Members
+    Route("get", "/groups/{group_id}/members", is_open_to_members=True),
+    Route(
+        "patch",
+        "/groups/{group_id}/members/{profile_id}",
+        {"role": "admin", "allowed_formats": ["r3"]},
+    ),
+    Route("delete", "/groups/{group_id}/members/{profile_id}"),
+    # Matches
+    Route("get", "/groups/{group_id}/live-matches", is_open_to_members=True),
+    Route("get", "/groups/{group_id}/matches", is_open_to_members=True),
+    Route(
+        "post",
+        "/matches",
+        {"group_id": "{group_id}", "opponent_id": "{profile_id}", "format": "r3"},
+        is_open_to_members=True,
+    ),
+    Route("get", "/matches/{match_id}", is_open_to_members=True),
+    Route("post", "/matches/{match_id}/accept"),
+    Route("post", "/matches/{match_id}/decline"),
+    Route("post", "/matches/{match_id}/abandon"),
+    Route("post", "/matches/{match_id}/confirm", {"score_revision": 0}),
+    Route("post", "/matches/{match_id}/dispute", {"reason": "Rack 2 was mine."}),
+    Route("post", "/matches/{match_id}/reopen"),
+    Route("post", "/matches/{match_id}/void"),
+    # Scoring
+    Route(
+        "post",
+        "/matches/{match_id}/racks",
+        {"client_id": "first", "winner_id": "{profile_id}", "kind": "normal", "seq": 1},
+    ),
+    Route("delete", "/matches/{match_id}/racks/last"),
+    Route("post", "/matches/{match_id}/default", {"loser_id": "{profile_id}"}),
+    Route("delete", "/matches/{match_id}/default"),
+]
