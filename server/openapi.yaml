@@ -241,6 +241,44 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /groups/{group_id}/leaderboard:
+    get:
+      operationId: get_leaderboard
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+          minLength: 1
+        required: true
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Leaderboard'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /groups/{group_id}/live-matches:
     get:
       operationId: list_live_matches
@@ -1008,6 +1046,56 @@ components:
           maxLength: 64
       required:
       - code
+    Leaderboard:
+      type: object
+      properties:
+        pro:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaderboardRow'
+        amateur:
+          type: array
+          items:
+            $ref: '#/components/schemas/LeaderboardRow'
+      required:
+      - amateur
+      - pro
+    LeaderboardRow:
+      type: object
+      properties:
+        played:
+          type: integer
+        won:
+          type: integer
+        golden_breaks:
+          type: integer
+        whitewashes:
+          type: integer
+        black_ball_losses:
+          type: integer
+        defaults:
+          type: integer
+        current_streak:
+          type: integer
+          description: Negative for consecutive losses.
+        rank:
+          type: integer
+        profile_id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+      required:
+      - black_ball_losses
+      - current_streak
+      - defaults
+      - display_name
+      - golden_breaks
+      - played
+      - profile_id
+      - rank
+      - whitewashes
+      - won
     Match:
       type: object
       description: A match with its counted racks. It is the same for every member

@@ -23,6 +23,7 @@ INSTALLED_APPS = [
     "chalkup.groups",
     "chalkup.notifications",
     "chalkup.matches",
+    "chalkup.stats",
     "chalkup.workflows",
 ]
 MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]

@@ -10,6 +10,7 @@ urlpatterns = [
     path("", include("chalkup.api.match_lists")),
     path("", include("chalkup.api.matches")),
     path("", include("chalkup.api.scoring")),
+    path("", include("chalkup.api.leaderboards")),
     path("", include("chalkup.api.notifications")),
 ]
 
