@@ -17,3 +17,8 @@ def run_concurrently(functions):
 
     with ThreadPoolExecutor(max_workers=len(functions)) as executor:
         return list(executor.map(run_function, functions))
+
+
+def list_status_codes(responses):
+    """Return the status codes in ascending order, since any thread can be the first."""
+    return sorted(response.status_code for response in responses)
