@@ -279,6 +279,31 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /groups/{group_id}/leaderboard/default-selection:
+    get:
+      operationId: get_default_leaderboard_selection
+      description: 'Return the format and division to open first: one that has players,
+        if any does.'
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LeaderboardSelection'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /groups/{group_id}/live-matches:
     get:
       operationId: list_live_matches
@@ -424,6 +449,98 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /groups/{group_id}/members/{profile_id}/event-matches:
+    get:
+      operationId: list_event_matches
+      description: List the matches behind a member's total for one special event,
+        newest first.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: query
+        name: event
+        schema:
+          enum:
+          - golden_breaks
+          - whitewashes
+          - black_ball_losses
+          - defaults
+          type: string
+          x-spec-enum-id: 7357aa4d13cdbfd9
+          minLength: 1
+        required: true
+      - in: query
+        name: format
+        schema:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+          minLength: 1
+        description: 'Omitted: every format.'
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/MatchPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/members/{profile_id}/stats:
+    get:
+      operationId: get_player_stats
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PlayerStats'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /groups/{group_id}/owner:
     post:
       operationId: transfer_ownership
@@ -452,6 +569,46 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/records:
+    get:
+      operationId: list_event_records
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: query
+        name: format
+        schema:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+          minLength: 1
+        description: 'Omitted: every format.'
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/EventRecord'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -820,6 +977,33 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /matches/{match_id}/standing-changes:
+    get:
+      operationId: list_standing_changes
+      description: List what the confirmation changed for each player. Empty for an
+        unconfirmed match.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/StandingChange'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /matches/{match_id}/void:
     post:
       operationId: void_match
@@ -975,6 +1159,91 @@ components:
           type: string
           default: ''
           maxLength: 200
+    EventLeader:
+      type: object
+      properties:
+        rank:
+          type: integer
+        profile_id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        count:
+          type: integer
+      required:
+      - count
+      - display_name
+      - profile_id
+      - rank
+    EventRecord:
+      type: object
+      properties:
+        event:
+          enum:
+          - golden_breaks
+          - whitewashes
+          - black_ball_losses
+          - defaults
+          type: string
+          x-spec-enum-id: 7357aa4d13cdbfd9
+        total:
+          type: integer
+        leaders:
+          type: array
+          items:
+            $ref: '#/components/schemas/EventLeader'
+      required:
+      - event
+      - leaders
+      - total
+    FormatStats:
+      type: object
+      properties:
+        played:
+          type: integer
+        won:
+          type: integer
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        division:
+          enum:
+          - pro
+          - amateur
+          type: string
+          x-spec-enum-id: a6852924b0e1d58d
+        rank:
+          type: integer
+          nullable: true
+        trend:
+          type: array
+          items:
+            $ref: '#/components/schemas/Record'
+          description: The last 20 results after each of the latest matches, oldest
+            first.
+        promotion_target:
+          allOf:
+          - $ref: '#/components/schemas/PromotionTarget'
+          nullable: true
+        losses_to_relegation:
+          type: integer
+          nullable: true
+      required:
+      - division
+      - format
+      - losses_to_relegation
+      - played
+      - promotion_target
+      - rank
+      - trend
+      - won
     Group:
       type: object
       properties:
@@ -1075,9 +1344,6 @@ components:
           type: integer
         defaults:
           type: integer
-        current_streak:
-          type: integer
-          description: Negative for consecutive losses.
         rank:
           type: integer
         profile_id:
@@ -1085,6 +1351,9 @@ components:
           format: uuid
         display_name:
           type: string
+        current_streak:
+          type: integer
+          description: Negative for consecutive losses.
       required:
       - black_ball_losses
       - current_streak
@@ -1096,6 +1365,27 @@ components:
       - rank
       - whitewashes
       - won
+    LeaderboardSelection:
+      type: object
+      properties:
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        division:
+          enum:
+          - pro
+          - amateur
+          type: string
+          x-spec-enum-id: a6852924b0e1d58d
+      required:
+      - division
+      - format
     Match:
       type: object
       description: A match with its counted racks. It is the same for every member
@@ -1434,6 +1724,51 @@ components:
       - display_name
       - id
       - is_member
+    PlayerStats:
+      type: object
+      properties:
+        played:
+          type: integer
+        won:
+          type: integer
+        profile_id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        special_events:
+          $ref: '#/components/schemas/SpecialEventCounts'
+        current_streak:
+          type: integer
+          description: Negative for consecutive losses.
+        best_streak:
+          type: integer
+        head_to_head:
+          allOf:
+          - $ref: '#/components/schemas/Record'
+          nullable: true
+          description: The caller's record against the player.
+        recent_results:
+          type: array
+          items:
+            $ref: '#/components/schemas/RecentResult'
+          description: Newest first.
+        formats:
+          type: array
+          items:
+            $ref: '#/components/schemas/FormatStats'
+          description: Most played first.
+      required:
+      - best_streak
+      - current_streak
+      - display_name
+      - formats
+      - head_to_head
+      - played
+      - profile_id
+      - recent_results
+      - special_events
+      - won
     Profile:
       type: object
       properties:
@@ -1459,6 +1794,18 @@ components:
       - free_matches_used
       - id
       - plan
+    PromotionTarget:
+      type: object
+      description: 'The shortest path to Pro: `win_count` wins in the next `match_count`
+        matches.'
+      properties:
+        match_count:
+          type: integer
+        win_count:
+          type: integer
+      required:
+      - match_count
+      - win_count
     ProviderList:
       type: object
       properties:
@@ -1527,6 +1874,50 @@ components:
       - seq
       - undone_by
       - winner_id
+    RecentResult:
+      type: object
+      properties:
+        match_id:
+          type: string
+          format: uuid
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        is_win:
+          type: boolean
+        opponent_name:
+          type: string
+        score:
+          type: integer
+        opponent_score:
+          type: integer
+        confirmed_at:
+          type: string
+          format: date-time
+      required:
+      - confirmed_at
+      - format
+      - is_win
+      - match_id
+      - opponent_name
+      - opponent_score
+      - score
+    Record:
+      type: object
+      properties:
+        played:
+          type: integer
+        won:
+          type: integer
+      required:
+      - played
+      - won
     RecordRackRequest:
       type: object
       properties:
@@ -1589,6 +1980,51 @@ components:
       required:
       - id_token
       - provider
+    SpecialEventCounts:
+      type: object
+      properties:
+        golden_breaks:
+          type: integer
+        whitewashes:
+          type: integer
+        black_ball_losses:
+          type: integer
+        defaults:
+          type: integer
+      required:
+      - black_ball_losses
+      - defaults
+      - golden_breaks
+      - whitewashes
+    StandingChange:
+      type: object
+      properties:
+        profile_id:
+          type: string
+          format: uuid
+        previous_division:
+          enum:
+          - pro
+          - amateur
+          type: string
+          x-spec-enum-id: a6852924b0e1d58d
+        previous_rank:
+          type: integer
+          nullable: true
+        division:
+          enum:
+          - pro
+          - amateur
+          type: string
+          x-spec-enum-id: a6852924b0e1d58d
+        rank:
+          type: integer
+      required:
+      - division
+      - previous_division
+      - previous_rank
+      - profile_id
+      - rank
     TransferOwnershipRequest:
       type: object
       properties:

@@ -11,6 +11,8 @@ urlpatterns = [
     path("", include("chalkup.api.matches")),
     path("", include("chalkup.api.scoring")),
     path("", include("chalkup.api.leaderboards")),
+    path("", include("chalkup.api.player_stats")),
+    path("", include("chalkup.api.special_events")),
     path("", include("chalkup.api.notifications")),
 ]
 

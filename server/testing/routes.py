@@ -70,6 +70,17 @@ GROUP_ROUTES = [
     Route("post", "/matches/{match_id}/dispute", {"reason": "Rack 2 was mine."}),
     Route("post", "/matches/{match_id}/reopen"),
     Route("post", "/matches/{match_id}/void"),
+    # Stats
+    Route("get", "/groups/{group_id}/leaderboard?format=r3", is_open_to_members=True),
+    Route("get", "/groups/{group_id}/leaderboard/default-selection", is_open_to_members=True),
+    Route("get", "/groups/{group_id}/records", is_open_to_members=True),
+    Route("get", "/groups/{group_id}/members/{profile_id}/stats", is_open_to_members=True),
+    Route(
+        "get",
+        "/groups/{group_id}/members/{profile_id}/event-matches?event=golden_breaks",
+        is_open_to_members=True,
+    ),
+    Route("get", "/matches/{match_id}/standing-changes", is_open_to_members=True),
     # Scoring
     Route(
         "post",

@@ -10,23 +10,27 @@ from chalkup.api.base import ApiView
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
 from chalkup.groups.access import get_membership
-from chalkup.stats.leaderboards import get_leaderboard
+from chalkup.stats.leaderboards import get_default_selection, get_leaderboard
+from chalkup.stats.models import DIVISION_CHOICES
 
 
-class StatCountsSerializer(Serializer):
+class RecordSerializer(Serializer):
     played = serializers.IntegerField()
     won = serializers.IntegerField()
+
+
+class SpecialEventCountsSerializer(Serializer):
     golden_breaks = serializers.IntegerField()
     whitewashes = serializers.IntegerField()
     black_ball_losses = serializers.IntegerField()
     defaults = serializers.IntegerField()
-    current_streak = serializers.IntegerField(help_text="Negative for consecutive losses.")
 
 
-class LeaderboardRowSerializer(StatCountsSerializer):
+class LeaderboardRowSerializer(RecordSerializer, SpecialEventCountsSerializer):
     rank = serializers.IntegerField()
     profile_id = serializers.UUIDField()
     display_name = serializers.CharField()
+    current_streak = serializers.IntegerField(help_text="Negative for consecutive losses.")
 
 
 class LeaderboardSerializer(Serializer):
@@ -36,6 +40,10 @@ class LeaderboardSerializer(Serializer):
 
 class LeaderboardQuerySerializer(Serializer):
     format = serializers.ChoiceField(MatchFormat.choices)
+
+
+class LeaderboardSelectionSerializer(LeaderboardQuerySerializer):
+    division = serializers.ChoiceField(DIVISION_CHOICES)
 
 
 class LeaderboardView(ApiView):
@@ -51,6 +59,18 @@ class LeaderboardView(ApiView):
         return Response(get_leaderboard(group_id=group_id, match_format=match_format))
 
 
+class DefaultSelectionView(ApiView):
+    @extend_schema(
+        operation_id="get_default_leaderboard_selection", responses=LeaderboardSelectionSerializer
+    )
+    def get(self, request: Request, group_id: UUID) -> Response:
+        """Return the format and division to open first: one that has players, if any does."""
+        get_membership(group_id=group_id, profile_id=self.profile.id)
+        selection = get_default_selection(group_id=group_id, profile_id=self.profile.id)
+        return Response(LeaderboardSelectionSerializer(selection).data)
+
+
 urlpatterns = [
     path("groups/<uuid:group_id>/leaderboard", LeaderboardView.as_view()),
+    path("groups/<uuid:group_id>/leaderboard/default-selection", DefaultSelectionView.as_view()),
 ]

@@ -1,9 +1,11 @@
-from typing import Any, TypedDict, cast
+from collections.abc import Collection
+from typing import Any, NamedTuple, TypedDict, cast
 from uuid import UUID
 
-from django.db.models import CharField, QuerySet, Value
+from django.db.models import CharField, Q, QuerySet, Sum, Value
 from django.db.models.functions import Cast, Coalesce, NullIf
 
+from chalkup.core.formats import MatchFormat
 from chalkup.groups.models import UNNAMED_MEMBER_NAME
 from chalkup.stats.divisions import Division
 from chalkup.stats.models import SpecialEvent, StatLine
@@ -26,16 +28,26 @@ class LeaderboardRow(TypedDict):
 Leaderboard = dict[Division, list[LeaderboardRow]]
 
 
-def list_member_stat_lines(group_id: UUID) -> QuerySet[StatLine, Any]:
-    """Return the current members' stat lines, annotated with `display_name`."""
+class Standing(NamedTuple):
+    division: Division
+    rank: int
+
+
+class LeaderboardSelection(NamedTuple):
+    format: str
+    division: str
+
+
+DISPLAY_NAME = Coalesce(NullIf("profile__display_name", Value("")), Value(UNNAMED_MEMBER_NAME))
+EMPTY_GROUP_SELECTION = LeaderboardSelection(MatchFormat.RACE_TO_3, Division.AMATEUR)
+
+
+def list_member_stat_lines(group_id: UUID) -> QuerySet[StatLine]:
+    """Return the stat lines of the group's current members."""
     return StatLine.objects.filter(
         group_id=group_id,
         profile__memberships__group_id=group_id,
         profile__memberships__left_at=None,
-    ).annotate(
-        display_name=Coalesce(
-            NullIf("profile__display_name", Value("")), Value(UNNAMED_MEMBER_NAME)
-        )
     )
 
 
@@ -44,6 +56,7 @@ def get_leaderboard(*, group_id: UUID, match_format: str) -> Leaderboard:
     stat_lines = (
         list_member_stat_lines(group_id)
         .filter(format=match_format)
+        .annotate(display_name=DISPLAY_NAME)
         .order_by("display_name", "profile_id")
         .values(
             "display_name",
@@ -79,6 +92,35 @@ def list_ranked_tiers(*, group_id: UUID, match_format: str) -> list[list[UUID]]:
         for row in rows:
             tiers.setdefault((division, row["rank"]), []).append(UUID(row["profile_id"]))
     return list(tiers.values())
+
+
+def get_standings(
+    *, group_id: UUID, match_format: str, profile_ids: Collection[UUID]
+) -> dict[UUID, Standing]:
+    """Return the standing of each of `profile_ids` that the leaderboard lists."""
+    leaderboard = get_leaderboard(group_id=group_id, match_format=match_format)
+    profile_id_by_text = {str(profile_id): profile_id for profile_id in profile_ids}
+    return {
+        profile_id_by_text[row["profile_id"]]: Standing(division, row["rank"])
+        for division, rows in leaderboard.items()
+        for row in rows
+        if row["profile_id"] in profile_id_by_text
+    }
+
+
+def get_default_selection(*, group_id: UUID, profile_id: UUID) -> LeaderboardSelection:
+    """Return the table in which the profile has played most, else the group's most played one."""
+    selection = (
+        list_member_stat_lines(group_id)
+        .values_list("format", "division")
+        .annotate(
+            own_played=Sum("played", filter=Q(profile_id=profile_id), default=0),
+            total_played=Sum("played"),
+        )
+        .order_by("-own_played", "-total_played", "format", "-division")
+        .first()
+    )
+    return LeaderboardSelection(*selection[:2]) if selection else EMPTY_GROUP_SELECTION
 
 
 def _rank_rows(

@@ -1,7 +1,7 @@
 """The order within one division: win rate, then wins, then head-to-head."""
 
 from collections import defaultdict
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Callable, Iterable, Mapping, Sequence
 from fractions import Fraction
 from typing import NamedTuple, TypeVar
 
@@ -11,6 +11,10 @@ Key = TypeVar("Key", int, tuple[Fraction, int])
 class Record(NamedTuple):
     played: int
     won: int
+
+    @classmethod
+    def from_results(cls, results: Sequence[bool]) -> "Record":
+        return cls(played=len(results), won=sum(results))
 
     def get_sort_key(self) -> tuple[Fraction, int]:
         return Fraction(self.won, self.played), self.won

@@ -14,7 +14,7 @@ from chalkup.groups.models import Membership
 from chalkup.matches.models import Match, RackKind
 from chalkup.stats.divisions import Division, calculate_division
 from chalkup.stats.history import EVENT_BY_RACK_KIND, list_confirmed_matches, list_special_racks
-from chalkup.stats.leaderboards import get_leaderboard
+from chalkup.stats.leaderboards import Standing, get_standings
 from chalkup.stats.models import SpecialEvent, StandingChange, StatLine
 from chalkup.stats.ranking import Record
 from chalkup.stats.streaks import calculate_current_streak
@@ -28,16 +28,16 @@ class PlayerHistory:
 
     @property
     def record(self) -> Record:
-        return Record(played=len(self.results), won=sum(self.results))
+        return Record.from_results(self.results)
 
 
 def add_result_to_stats(match: Match) -> None:
     """Count a match that was just saved as `confirmed`, and store what it changed."""
-    previous_standings = _get_standings(match)
+    previous_standings = _get_player_standings(match)
     _rebuild_player_stat_lines(match)
 
     changes = []
-    for profile_id, (division, rank) in _get_standings(match).items():
+    for profile_id, (division, rank) in _get_player_standings(match).items():
         previous_division, previous_rank = previous_standings.get(
             profile_id, (Division.AMATEUR, None)
         )
@@ -152,13 +152,7 @@ def _load_histories(
     }
 
 
-def _get_standings(match: Match) -> dict[UUID, tuple[Division, int]]:
-    """Return the division and rank of each of the match's players that the leaderboard lists."""
-    leaderboard = get_leaderboard(group_id=match.group_id, match_format=match.format)
-    player_ids = {str(player_id): player_id for player_id in match.player_ids}
-    return {
-        player_ids[row["profile_id"]]: (division, row["rank"])
-        for division, rows in leaderboard.items()
-        for row in rows
-        if row["profile_id"] in player_ids
-    }
+def _get_player_standings(match: Match) -> dict[UUID, Standing]:
+    return get_standings(
+        group_id=match.group_id, match_format=match.format, profile_ids=match.player_ids
+    )
