@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from chalkup.api.base import ApiView
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
-from chalkup.groups.access import get_membership
+from chalkup.groups.access import require_membership
 from chalkup.stats.leaderboards import get_default_selection, get_leaderboard
 from chalkup.stats.models import DIVISION_CHOICES
 
@@ -53,7 +53,7 @@ class LeaderboardView(ApiView):
         responses=LeaderboardSerializer,
     )
     def get(self, request: Request, group_id: UUID) -> Response:
-        get_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
         match_format = self.validate_query(LeaderboardQuerySerializer)["format"]
         # The rows are already JSON values, so the serializer only documents them.
         return Response(get_leaderboard(group_id=group_id, match_format=match_format))
@@ -65,7 +65,7 @@ class DefaultSelectionView(ApiView):
     )
     def get(self, request: Request, group_id: UUID) -> Response:
         """Return the format and division to open first: one that has players, if any does."""
-        get_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
         selection = get_default_selection(group_id=group_id, profile_id=self.profile.id)
         return Response(LeaderboardSelectionSerializer(selection).data)
 

@@ -10,7 +10,7 @@ from chalkup.api.base import ApiView
 from chalkup.api.leaderboards import RecordSerializer, SpecialEventCountsSerializer
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
-from chalkup.groups.access import get_membership
+from chalkup.groups.access import get_membership, require_membership
 from chalkup.matches.access import get_match_for_member
 from chalkup.stats.models import DIVISION_CHOICES
 from chalkup.stats.player_stats import get_player_stats, list_standing_changes
@@ -68,7 +68,7 @@ class StandingChangeSerializer(Serializer):
 class PlayerStatsView(ApiView):
     @extend_schema(operation_id="get_player_stats", responses=PlayerStatsSerializer)
     def get(self, request: Request, group_id: UUID, profile_id: UUID) -> Response:
-        get_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
         member = get_membership(group_id=group_id, profile_id=profile_id)
         stats = get_player_stats(member=member, viewer_id=self.profile.id)
         return Response(PlayerStatsSerializer(stats).data)

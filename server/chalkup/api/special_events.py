@@ -10,7 +10,7 @@ from chalkup.api.base import ApiView, CursorQuerySerializer
 from chalkup.api.match_lists import MATCH_PAGE_SCHEMA, serialize_matches
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
-from chalkup.groups.access import get_membership
+from chalkup.groups.access import require_membership
 from chalkup.stats.models import SpecialEvent
 from chalkup.stats.special_events import list_event_matches, list_event_records
 
@@ -45,7 +45,7 @@ class EventRecordListView(ApiView):
         responses=EventRecordSerializer(many=True),
     )
     def get(self, request: Request, group_id: UUID) -> Response:
-        get_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
         query = self.validate_query(FormatFilterSerializer)
         records = list_event_records(group_id=group_id, match_format=query.get("format"))
         return Response(EventRecordSerializer(records, many=True).data)
@@ -59,8 +59,8 @@ class EventMatchListView(ApiView):
     )
     def get(self, request: Request, group_id: UUID, profile_id: UUID) -> Response:
         """List the matches behind a member's total for one special event, newest first."""
-        get_membership(group_id=group_id, profile_id=self.profile.id)
-        get_membership(group_id=group_id, profile_id=profile_id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=profile_id)
         query = self.validate_query(EventMatchQuerySerializer)
         matches = list_event_matches(
             group_id=group_id,

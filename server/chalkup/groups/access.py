@@ -25,6 +25,12 @@ def get_membership(*, group_id: UUID, profile_id: UUID) -> Membership:
         raise NotFoundError from None
 
 
+def require_membership(*, group_id: UUID, profile_id: UUID) -> None:
+    """Check access without the cost of loading the membership."""
+    if not Membership.objects.active().filter(group_id=group_id, profile_id=profile_id).exists():
+        raise NotFoundError
+
+
 def lock_group_for_member(*, group_id: UUID, profile: Profile) -> Membership:
     lock_groups([group_id])
     return get_membership(group_id=group_id, profile_id=profile.id)

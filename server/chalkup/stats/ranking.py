@@ -2,10 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Callable, Iterable, Mapping, Sequence
-from fractions import Fraction
 from typing import NamedTuple, TypeVar
 
-Key = TypeVar("Key", int, tuple[Fraction, int])
+# Two different win rates over at most 2**32 matches differ by at least 2**-64, so at this scale
+# integers order exactly as the fractions do. `Fraction` keys take a third of a leaderboard request.
+WIN_RATE_SCALE = 2**64
+
+Key = TypeVar("Key", int, tuple[int, int])
 
 
 class Record(NamedTuple):
@@ -16,8 +19,8 @@ class Record(NamedTuple):
     def from_results(cls, results: Sequence[bool]) -> "Record":
         return cls(played=len(results), won=sum(results))
 
-    def get_sort_key(self) -> tuple[Fraction, int]:
-        return Fraction(self.won, self.played), self.won
+    def get_sort_key(self) -> tuple[int, int]:
+        return self.won * WIN_RATE_SCALE // self.played, self.won
 
 
 def rank_players(
