@@ -1,0 +1,1 @@
+"""Tournament rules as pure Python. An entrant is identified by its seed, counted from 1."""
