@@ -24,6 +24,7 @@ INSTALLED_APPS = [
     "chalkup.notifications",
     "chalkup.matches",
     "chalkup.stats",
+    "chalkup.tournaments",
     "chalkup.workflows",
 ]
 MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]

@@ -13,6 +13,8 @@ urlpatterns = [
     path("", include("chalkup.api.leaderboards")),
     path("", include("chalkup.api.player_stats")),
     path("", include("chalkup.api.special_events")),
+    path("", include("chalkup.api.tournaments.views")),
+    path("", include("chalkup.api.tournaments.list_views")),
     path("", include("chalkup.api.notifications")),
 ]
 

@@ -22,7 +22,12 @@ from chalkup.matches.services.requests import (
     decline_match,
     request_match,
 )
-from chalkup.workflows.match_results import confirm_match, reopen_match, void_match
+from chalkup.workflows.match_results import (
+    admin_confirm_match,
+    confirm_match,
+    reopen_match,
+    void_match,
+)
 
 
 class CreateMatchSerializer(Serializer):
@@ -87,6 +92,7 @@ urlpatterns = [
     build_action_route("decline", decline_match),
     build_action_route("abandon", abandon_match),
     build_action_route("confirm", confirm_match, ConfirmMatchSerializer),
+    build_action_route("admin-confirm", admin_confirm_match, ConfirmMatchSerializer),
     build_action_route("dispute", dispute_match, DisputeMatchSerializer),
     build_action_route("reopen", reopen_match),
     build_action_route("void", void_match),

@@ -1,3 +1,5 @@
+from datetime import datetime
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.utils import timezone
@@ -24,6 +26,12 @@ class Group(BaseModel):
     owner = models.ForeignKey(Profile, on_delete=models.PROTECT, related_name="owned_groups")
     # Set when the last member leaves.
     closed_at = models.DateTimeField(null=True)
+
+
+def get_member_name(profile_name: str, *, left_at: datetime | None) -> str:
+    if left_at is not None:
+        return FORMER_MEMBER_NAME
+    return profile_name or UNNAMED_MEMBER_NAME
 
 
 def list_all_formats() -> list[str]:
@@ -62,6 +70,4 @@ class Membership(BaseModel):
 
     @property
     def display_name(self) -> str:
-        if self.left_at is not None:
-            return FORMER_MEMBER_NAME
-        return self.profile.display_name or UNNAMED_MEMBER_NAME
+        return get_member_name(self.profile.display_name, left_at=self.left_at)

@@ -19,6 +19,7 @@ from chalkup.matches.errors import InvalidMatchStateError
 from chalkup.matches.models import OPEN_STATES, CloseReason, Match, MatchState
 from chalkup.matches.selectors import list_player_matches
 from chalkup.matches.services.transitions import close_match, save_and_publish_match
+from chalkup.tournaments.services.lifecycle import withdraw_former_member
 
 
 @transaction.atomic
@@ -38,6 +39,7 @@ def remove_member(*, group_id: UUID, profile: Profile, member_id: UUID) -> None:
 def end_membership(*, membership: Membership) -> None:
     """End the membership and void its unfinished matches. The caller holds the group lock."""
     deactivate_membership(membership=membership)
+    withdraw_former_member(membership)
     # Locking the results too stops a concurrent undo from returning one of them to `live`.
     for match in lock_matches(_list_member_matches(membership).filter(state__in=OPEN_STATES)):
         if match.state in (MatchState.PENDING_START, MatchState.LIVE):
