@@ -541,6 +541,41 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /groups/{group_id}/members/{profile_id}/titles:
+    get:
+      operationId: list_titles
+      description: List the group's tournaments that the member has won.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: profile_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TournamentPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /groups/{group_id}/owner:
     post:
       operationId: transfer_ownership
@@ -609,6 +644,68 @@ paths:
                 type: array
                 items:
                   $ref: '#/components/schemas/EventRecord'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/tournament-options:
+    get:
+      operationId: get_tournament_options
+      description: State whether the caller may create a tournament, and each type's
+        limits.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TournamentOptions'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/tournaments:
+    get:
+      operationId: list_tournaments
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: is_active
+        schema:
+          type: boolean
+          nullable: true
+        description: 'True: inviting and running. False: finished and cancelled. Omitted:
+          all.'
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TournamentPage'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -739,6 +836,36 @@ paths:
         required: true
       tags:
       - matches
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Match'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /matches/{match_id}/admin-confirm:
+    post:
+      operationId: admin_confirm_match
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: match_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - matches
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ConfirmMatchRequest'
       security:
       - tokenAuth: []
       responses:
@@ -1113,8 +1240,293 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /profile/tournament-prompts:
+    get:
+      operationId: list_tournament_prompts
+      description: List the caller's next step in each tournament that they are invited
+        to or still in.
+      tags:
+      - profile
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/TournamentPrompt'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments:
+    post:
+      operationId: create_tournament
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateTournamentRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/{tournament_id}:
+    get:
+      operationId: get_tournament
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/{tournament_id}/accept:
+    post:
+      operationId: accept_invitation
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/{tournament_id}/cancel:
+    post:
+      operationId: cancel_tournament
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/{tournament_id}/decline:
+    post:
+      operationId: decline_invitation
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/{tournament_id}/invitations:
+    post:
+      operationId: invite_members
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/InviteMembersRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/{tournament_id}/start:
+    post:
+      operationId: start_tournament
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/{tournament_id}/withdrawals:
+    post:
+      operationId: withdraw_entrant
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: tournament_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tournaments
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WithdrawEntrantRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Tournament'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tournaments/preview:
+    get:
+      operationId: get_tournament_preview
+      description: State the matches, byes and groups that a type and an entrant count
+        produce.
+      parameters:
+      - in: query
+        name: entrant_count
+        schema:
+          type: integer
+        required: true
+      - in: query
+        name: group_size
+        schema:
+          type: integer
+          maximum: 6
+          minimum: 3
+          nullable: true
+        description: Only for `group_champ`, where it defaults to 4.
+      - in: query
+        name: type
+        schema:
+          enum:
+          - knockout
+          - double_life
+          - group_champ
+          type: string
+          x-spec-enum-id: efae0a5a1d16c868
+          minLength: 1
+        required: true
+      tags:
+      - tournaments
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TournamentPreview'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    Blocker:
+      type: object
+      description: The error with which the action would be refused now.
+      properties:
+        code:
+          type: string
+        message:
+          type: string
+      required:
+      - code
+      - message
     ConfirmMatchRequest:
       type: object
       properties:
@@ -1144,6 +1556,58 @@ components:
       - format
       - group_id
       - opponent_id
+    CreateTournamentRequest:
+      type: object
+      properties:
+        type:
+          enum:
+          - knockout
+          - double_life
+          - group_champ
+          type: string
+          x-spec-enum-id: efae0a5a1d16c868
+        group_size:
+          type: integer
+          maximum: 6
+          minimum: 3
+          nullable: true
+          description: Only for `group_champ`, where it defaults to 4.
+        group_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          minLength: 3
+          maxLength: 40
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        entrant_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: In seed order, if `seeding` is `manual`.
+        seeding:
+          enum:
+          - random
+          - ranked
+          - manual
+          type: string
+          x-spec-enum-id: ca4f2f7ded4519d6
+          default: random
+      required:
+      - entrant_ids
+      - format
+      - group_id
+      - name
+      - type
     DeclareDefaultRequest:
       type: object
       properties:
@@ -1159,6 +1623,50 @@ components:
           type: string
           default: ''
           maxLength: 200
+    Entrant:
+      type: object
+      properties:
+        profile_id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        is_member:
+          type: boolean
+        invitation_state:
+          enum:
+          - pending
+          - accepted
+          - declined
+          type: string
+          x-spec-enum-id: 7badce2c15c09080
+        is_closed:
+          type: boolean
+          description: Declined by Start, a cancellation or an admin, and not by the
+            invitee.
+        is_eligible:
+          type: boolean
+          description: A member who may play the format. Start drops anyone else.
+        seed:
+          type: integer
+          nullable: true
+          description: Set at Start for those who play.
+        is_withdrawn:
+          type: boolean
+        final_rank:
+          type: integer
+          nullable: true
+          description: Set once the entrant is eliminated or champion.
+      required:
+      - display_name
+      - final_rank
+      - invitation_state
+      - is_closed
+      - is_eligible
+      - is_member
+      - is_withdrawn
+      - profile_id
+      - seed
     EventLeader:
       type: object
       properties:
@@ -1197,6 +1705,158 @@ components:
       - event
       - leaders
       - total
+    Fixture:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        bracket:
+          enum:
+          - group
+          - upper
+          - lower
+          - final
+          type: string
+          x-spec-enum-id: 9e100ef243a0cd18
+        round:
+          type: integer
+          description: From 1 in each bracket.
+        fixture_index:
+          type: integer
+          description: From 0 in each round, across all groups.
+        group_label:
+          type: string
+          nullable: true
+        round_name:
+          type: string
+          description: 'A column heading: ''Semi-finals''.'
+        label:
+          type: string
+          description: 'The round of one match: ''Upper semi-final''.'
+        code:
+          type: string
+          description: 'How pending slots refer to this fixture: ''SF1''.'
+        is_decider:
+          type: boolean
+        slot_a:
+          $ref: '#/components/schemas/FixtureSlot'
+        slot_b:
+          $ref: '#/components/schemas/FixtureSlot'
+        decision:
+          enum:
+          - played
+          - bye
+          - walkover
+          - null
+          type: string
+          x-spec-enum-id: 5205fe82ed801712
+          nullable: true
+        winner_id:
+          type: string
+          format: uuid
+          nullable: true
+        match:
+          allOf:
+          - $ref: '#/components/schemas/FixtureMatch'
+          nullable: true
+        next_win_fixture:
+          type: string
+          format: uuid
+          nullable: true
+        next_loss_fixture:
+          type: string
+          format: uuid
+          nullable: true
+      required:
+      - bracket
+      - code
+      - decision
+      - fixture_index
+      - group_label
+      - id
+      - is_decider
+      - label
+      - match
+      - next_loss_fixture
+      - next_win_fixture
+      - round
+      - round_name
+      - slot_a
+      - slot_b
+      - winner_id
+    FixtureMatch:
+      type: object
+      description: The fields have the names and values that they have in Match. `player_a`
+        is `slot_a`.
+      properties:
+        id:
+          type: string
+          format: uuid
+        state:
+          enum:
+          - pending_start
+          - live
+          - awaiting_confirm
+          - confirmed
+          - disputed
+          - void
+          - declined
+          type: string
+          x-spec-enum-id: 6c376280aaf7d12a
+        score_a:
+          type: integer
+        score_b:
+          type: integer
+        by_default:
+          type: boolean
+        confirmed_a:
+          type: boolean
+        confirmed_b:
+          type: boolean
+        revision:
+          type: integer
+        score_revision:
+          type: integer
+      required:
+      - by_default
+      - confirmed_a
+      - confirmed_b
+      - id
+      - revision
+      - score_a
+      - score_b
+      - score_revision
+      - state
+    FixtureSlot:
+      type: object
+      properties:
+        state:
+          enum:
+          - pending
+          - player
+          - bye
+          type: string
+          x-spec-enum-id: 40ab079aa82d383c
+        profile_id:
+          type: string
+          format: uuid
+          nullable: true
+        label:
+          type: string
+          description: 'The player''s name, ''Bye'', or the source of a pending slot:
+            ''Winner of SF1''.'
+        seed:
+          type: integer
+          nullable: true
+        is_withdrawn:
+          type: boolean
+      required:
+      - is_withdrawn
+      - label
+      - profile_id
+      - seed
+      - state
     FormatStats:
       type: object
       properties:
@@ -1289,6 +1949,52 @@ components:
           maxLength: 40
       required:
       - name
+    GroupTable:
+      type: object
+      properties:
+        label:
+          type: string
+        is_final:
+          type: boolean
+          description: The knockout has been drawn.
+        rows:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupTableRow'
+      required:
+      - is_final
+      - label
+      - rows
+    GroupTableRow:
+      type: object
+      properties:
+        profile_id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+        played:
+          type: integer
+        won:
+          type: integer
+        rack_difference:
+          type: integer
+        points:
+          type: integer
+        is_withdrawn:
+          type: boolean
+        is_qualifying:
+          type: boolean
+          description: Above the qualification line.
+      required:
+      - display_name
+      - is_qualifying
+      - is_withdrawn
+      - played
+      - points
+      - profile_id
+      - rack_difference
+      - won
     Health:
       type: object
       properties:
@@ -1306,6 +2012,16 @@ components:
       required:
       - database
       - redis
+    InviteMembersRequest:
+      type: object
+      properties:
+        entrant_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - entrant_ids
     JoinGroupRequest:
       type: object
       properties:
@@ -1616,6 +2332,54 @@ components:
       - joined_at
       - profile_id
       - role
+    NextStep:
+      type: object
+      properties:
+        kind:
+          enum:
+          - invited
+          - wait_for_start
+          - play
+          - live
+          - confirm
+          - wait_for_confirmation
+          - disputed
+          - wait_for_match
+          - wait_for_groups
+          - withdrawn
+          - eliminated
+          - champion
+          type: string
+          x-spec-enum-id: bcdaa7dfff3bcfa2
+        fixture:
+          allOf:
+          - $ref: '#/components/schemas/Fixture'
+          nullable: true
+          description: The viewer's next fixture.
+        opponent:
+          allOf:
+          - $ref: '#/components/schemas/FixtureSlot'
+          nullable: true
+          description: The other slot of `fixture`.
+        awaited_fixture:
+          allOf:
+          - $ref: '#/components/schemas/Fixture'
+          nullable: true
+          description: 'For `wait_for_match`: the match that has to finish first.'
+        lives_left:
+          type: integer
+          nullable: true
+          description: Double-Life only.
+        final_rank:
+          type: integer
+          nullable: true
+      required:
+      - awaited_fixture
+      - final_rank
+      - fixture
+      - kind
+      - lives_left
+      - opponent
     Notification:
       type: object
       properties:
@@ -2025,6 +2789,422 @@ components:
       - previous_rank
       - profile_id
       - rank
+    Tournament:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        group_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          enum:
+          - knockout
+          - double_life
+          - group_champ
+          type: string
+          x-spec-enum-id: efae0a5a1d16c868
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        state:
+          enum:
+          - inviting
+          - running
+          - finished
+          - cancelled
+          type: string
+          x-spec-enum-id: 9a497cb17d740218
+        seeding:
+          enum:
+          - random
+          - ranked
+          - manual
+          type: string
+          x-spec-enum-id: ca4f2f7ded4519d6
+        group_size:
+          type: integer
+          nullable: true
+        champion_id:
+          type: string
+          format: uuid
+          nullable: true
+        champion_name:
+          type: string
+          nullable: true
+        entrant_count:
+          type: integer
+          description: Those who play or, before Start, have accepted and are eligible.
+        pending_count:
+          type: integer
+          description: Unanswered invitations.
+        progress:
+          $ref: '#/components/schemas/TournamentProgress'
+        viewer:
+          allOf:
+          - $ref: '#/components/schemas/Entrant'
+          nullable: true
+          description: The caller, if they were invited.
+        created_at:
+          type: string
+          format: date-time
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          nullable: true
+        next_step:
+          allOf:
+          - $ref: '#/components/schemas/NextStep'
+          nullable: true
+          description: Null if the caller takes no part or it is cancelled.
+        start_blocker:
+          allOf:
+          - $ref: '#/components/schemas/Blocker'
+          nullable: true
+          description: Only while `inviting`.
+        entrants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Entrant'
+          description: By seed, then in the order picked.
+        fixtures:
+          type: array
+          items:
+            $ref: '#/components/schemas/Fixture'
+          description: In bracket order. A decider is listed once it is needed.
+        group_tables:
+          type: array
+          items:
+            $ref: '#/components/schemas/GroupTable'
+      required:
+      - champion_id
+      - champion_name
+      - created_at
+      - ended_at
+      - entrant_count
+      - entrants
+      - fixtures
+      - format
+      - group_id
+      - group_size
+      - group_tables
+      - id
+      - name
+      - next_step
+      - pending_count
+      - progress
+      - seeding
+      - start_blocker
+      - started_at
+      - state
+      - type
+      - viewer
+    TournamentOptions:
+      type: object
+      properties:
+        create_blocker:
+          allOf:
+          - $ref: '#/components/schemas/Blocker'
+          nullable: true
+        types:
+          type: array
+          items:
+            $ref: '#/components/schemas/TournamentTypeOption'
+        group_sizes:
+          type: array
+          items:
+            type: integer
+        default_group_size:
+          type: integer
+      required:
+      - create_blocker
+      - default_group_size
+      - group_sizes
+      - types
+    TournamentPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TournamentSummary'
+        next:
+          type: string
+          format: uri
+          nullable: true
+      required:
+      - next
+      - results
+    TournamentPreview:
+      type: object
+      properties:
+        match_count:
+          type: integer
+          description: Without a decider.
+        has_possible_decider:
+          type: boolean
+        bracket_size:
+          type: integer
+        bye_count:
+          type: integer
+        group_sizes:
+          type: array
+          items:
+            type: integer
+        qualifier_count:
+          type: integer
+          description: 0 without groups.
+      required:
+      - bracket_size
+      - bye_count
+      - group_sizes
+      - has_possible_decider
+      - match_count
+      - qualifier_count
+    TournamentProgress:
+      type: object
+      properties:
+        played:
+          type: integer
+        total:
+          type: integer
+          description: 0 before Start. Byes and walkovers are not matches; a decider
+            adds one.
+      required:
+      - played
+      - total
+    TournamentPrompt:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        group_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          enum:
+          - knockout
+          - double_life
+          - group_champ
+          type: string
+          x-spec-enum-id: efae0a5a1d16c868
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        state:
+          enum:
+          - inviting
+          - running
+          - finished
+          - cancelled
+          type: string
+          x-spec-enum-id: 9a497cb17d740218
+        seeding:
+          enum:
+          - random
+          - ranked
+          - manual
+          type: string
+          x-spec-enum-id: ca4f2f7ded4519d6
+        group_size:
+          type: integer
+          nullable: true
+        champion_id:
+          type: string
+          format: uuid
+          nullable: true
+        champion_name:
+          type: string
+          nullable: true
+        entrant_count:
+          type: integer
+          description: Those who play or, before Start, have accepted and are eligible.
+        pending_count:
+          type: integer
+          description: Unanswered invitations.
+        progress:
+          $ref: '#/components/schemas/TournamentProgress'
+        viewer:
+          allOf:
+          - $ref: '#/components/schemas/Entrant'
+          nullable: true
+          description: The caller, if they were invited.
+        created_at:
+          type: string
+          format: date-time
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          nullable: true
+        group_name:
+          type: string
+        next_step:
+          $ref: '#/components/schemas/NextStep'
+      required:
+      - champion_id
+      - champion_name
+      - created_at
+      - ended_at
+      - entrant_count
+      - format
+      - group_id
+      - group_name
+      - group_size
+      - id
+      - name
+      - next_step
+      - pending_count
+      - progress
+      - seeding
+      - started_at
+      - state
+      - type
+      - viewer
+    TournamentSummary:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        group_id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          enum:
+          - knockout
+          - double_life
+          - group_champ
+          type: string
+          x-spec-enum-id: efae0a5a1d16c868
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+        state:
+          enum:
+          - inviting
+          - running
+          - finished
+          - cancelled
+          type: string
+          x-spec-enum-id: 9a497cb17d740218
+        seeding:
+          enum:
+          - random
+          - ranked
+          - manual
+          type: string
+          x-spec-enum-id: ca4f2f7ded4519d6
+        group_size:
+          type: integer
+          nullable: true
+        champion_id:
+          type: string
+          format: uuid
+          nullable: true
+        champion_name:
+          type: string
+          nullable: true
+        entrant_count:
+          type: integer
+          description: Those who play or, before Start, have accepted and are eligible.
+        pending_count:
+          type: integer
+          description: Unanswered invitations.
+        progress:
+          $ref: '#/components/schemas/TournamentProgress'
+        viewer:
+          allOf:
+          - $ref: '#/components/schemas/Entrant'
+          nullable: true
+          description: The caller, if they were invited.
+        created_at:
+          type: string
+          format: date-time
+        started_at:
+          type: string
+          format: date-time
+          nullable: true
+        ended_at:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - champion_id
+      - champion_name
+      - created_at
+      - ended_at
+      - entrant_count
+      - format
+      - group_id
+      - group_size
+      - id
+      - name
+      - pending_count
+      - progress
+      - seeding
+      - started_at
+      - state
+      - type
+      - viewer
+    TournamentTypeOption:
+      type: object
+      properties:
+        type:
+          enum:
+          - knockout
+          - double_life
+          - group_champ
+          type: string
+          x-spec-enum-id: efae0a5a1d16c868
+        name:
+          type: string
+        min_entrant_count:
+          type: integer
+        max_entrant_count:
+          type: integer
+          description: Under the plan of the group's owner.
+        club_max_entrant_count:
+          type: integer
+      required:
+      - club_max_entrant_count
+      - max_entrant_count
+      - min_entrant_count
+      - name
+      - type
     TransferOwnershipRequest:
       type: object
       properties:
@@ -2048,6 +3228,14 @@ components:
       required:
       - code
       - email
+    WithdrawEntrantRequest:
+      type: object
+      properties:
+        profile_id:
+          type: string
+          format: uuid
+      required:
+      - profile_id
     Error:
       type: object
       required:

@@ -1,7 +1,19 @@
 import pytest
 
+from testing.tournaments import add_entrants, invite_entrants
+
 
 @pytest.fixture
-def route_ids(group, live_match, player_a):
+def route_ids(group, admin, live_match, player_a, player_b):
     """The values of the placeholders in `GROUP_ROUTES`."""
-    return {"group_id": group.id, "match_id": live_match.id, "profile_id": player_a.id}
+    (entrant,) = add_entrants(group, 1)
+    tournament = invite_entrants(group, [player_a, player_b, admin, entrant])
+    return {
+        "group_id": group.id,
+        "match_id": live_match.id,
+        "tournament_id": tournament.id,
+        "profile_id": player_a.id,
+        "opponent_id": player_b.id,
+        "admin_id": admin.id,
+        "entrant_id": entrant.id,
+    }
