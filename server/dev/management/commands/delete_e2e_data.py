@@ -1,13 +1,14 @@
 from typing import Any
 
-from asgiref.sync import async_to_sync
-from channels.layers import channel_layers
+from django.conf import settings
 from django.core.management.base import BaseCommand, CommandError
+from redis import Redis
 
-from config import celery_app
 from dev.databases import drop_database, get_database_name
 
 DATABASE_NAME_SUFFIX = "_e2e"
+# The keys of Channels and Celery. FLUSHDB could delete another program's data.
+REDIS_KEY_PATTERNS = ["asgi*", "celery*", "_kombu*", "unacked*"]
 
 
 class Command(BaseCommand):
@@ -19,5 +20,7 @@ class Command(BaseCommand):
             raise CommandError(f"Database name {name!r} must end with {DATABASE_NAME_SUFFIX!r}.")
 
         drop_database()
-        celery_app.control.purge()
-        async_to_sync(channel_layers["default"].flush)()
+        with Redis.from_url(settings.REDIS_URL) as redis:
+            for pattern in REDIS_KEY_PATTERNS:
+                for key in redis.scan_iter(pattern):
+                    redis.delete(key)

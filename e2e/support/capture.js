@@ -1,0 +1,31 @@
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { BUILD_DIRECTORY } from './environment';
+
+const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
+const WIDTH_SUFFIX = process.env.SCREENSHOT_WIDTH ? `-${process.env.SCREENSHOT_WIDTH}` : '';
+// A looping animation never settles, so the attempts are bounded.
+const MAX_ATTEMPT_COUNT = 5;
+
+/** Writes `<name>-light.png` and `<name>-dark.png`. Wait for the screen's content first. */
+export async function capture(phone, name) {
+  fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
+  for (const colorScheme of ['light', 'dark']) {
+    await phone.emulateMedia({ colorScheme });
+    const outputPath = path.join(OUTPUT_DIRECTORY, `${name}${WIDTH_SUFFIX}-${colorScheme}.png`);
+    fs.writeFileSync(outputPath, await takeStableScreenshot(phone));
+  }
+}
+
+async function takeStableScreenshot(phone) {
+  let image = await phone.screenshot();
+  for (let attemptCount = 1; attemptCount < MAX_ATTEMPT_COUNT; attemptCount += 1) {
+    const previousImage = image;
+    image = await phone.screenshot();
+    if (image.equals(previousImage)) {
+      break;
+    }
+  }
+  return image;
+}

@@ -1,0 +1,79 @@
+// A phone is the only page of its own browser context.
+import { APP_URL } from './environment';
+
+const AUTH_STORAGE_KEY = 'auth';
+// An iPhone SE has a status bar only; taller iPhones have a cut-out and a home indicator.
+const SMALL_PHONE_MAX_HEIGHT = 667;
+const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
+const TALL_PHONE_INSETS = { top: 47, bottom: 34 };
+const OFFLINE_STATE = { offline: true, latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
+
+const offlinePhones = new WeakSet();
+
+/** Returns the browser storage of an app in which `player` is signed in. */
+export function createStorageState({ token, ...profile }) {
+  const value = JSON.stringify({ state: { token, profile }, version: 0 });
+  return {
+    cookies: [],
+    origins: [{ origin: APP_URL, localStorage: [{ name: AUTH_STORAGE_KEY, value }] }],
+  };
+}
+
+export async function emulatePhone(phone) {
+  await phone.addInitScript(closeSocketsWhenOffline);
+  await phone.addInitScript(registerSystemFont);
+
+  const isSmall = phone.viewportSize().height <= SMALL_PHONE_MAX_HEIGHT;
+  const devToolsSession = await phone.context().newCDPSession(phone);
+  await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: isSmall ? SMALL_PHONE_INSETS : TALL_PHONE_INSETS,
+  });
+  // A reload resets `navigator.onLine` to true, although requests still fail.
+  phone.on('domcontentloaded', async () => {
+    if (offlinePhones.has(phone)) {
+      await devToolsSession.send('Network.overrideNetworkState', OFFLINE_STATE);
+    }
+  });
+}
+
+/** Cuts off HTTP and WebSockets. The app's own files still load, so `reload()` is a cold start. */
+export async function goOffline(phone) {
+  // Chromium treats a page that a route fulfilled as public, and would block its calls to the API.
+  await phone.context().grantPermissions(['local-network-access']);
+  await phone.route(`${APP_URL}/**`, async (route) =>
+    route.fulfill({ response: await route.fetch() }),
+  );
+  await phone.context().setOffline(true);
+  offlinePhones.add(phone);
+}
+
+export async function goOnline(phone) {
+  offlinePhones.delete(phone);
+  await phone.context().setOffline(false);
+  await phone.unroute(`${APP_URL}/**`);
+}
+
+// Runs in the page. Chromium's offline mode leaves established sockets open.
+function closeSocketsWhenOffline() {
+  window.WebSocket = class extends window.WebSocket {
+    constructor(...socketArguments) {
+      super(...socketArguments);
+      window.addEventListener('offline', () => this.close(), { once: true });
+    }
+  };
+}
+
+// Runs in the page. Inter, where it is installed, stands in for the phones' system fonts under the
+// first family name of react-native-web's font stack.
+function registerSystemFont() {
+  const styleByWeight = {
+    400: 'Regular',
+    500: 'Medium',
+    600: 'SemiBold',
+    700: 'Bold',
+    800: 'ExtraBold',
+  };
+  for (const [weight, style] of Object.entries(styleByWeight)) {
+    document.fonts.add(new FontFace('-apple-system', `local("Inter-${style}")`, { weight }));
+  }
+}
