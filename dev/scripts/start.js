@@ -39,7 +39,11 @@ const { result } = concurrently(
     // Expo prints its QR code and reads its keyboard shortcuts only when it has the terminal.
     { name: 'app', command: `expo start dev --go --port ${expoPort}`, env, raw: true },
   ],
-  { killOthersOn: ['success', 'failure'], prefixColors: ['blue', 'magenta'], successCondition: 'first' },
+  {
+    killOthersOn: ['success', 'failure'],
+    prefixColors: ['blue', 'magenta'],
+    successCondition: 'first',
+  },
 );
 result.catch(() => {
   process.exitCode = 1;
