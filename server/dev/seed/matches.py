@@ -1,6 +1,7 @@
 """Plays sample matches through the real services."""
 
 from datetime import timedelta
+from random import Random
 from uuid import uuid4
 
 from chalkup.accounts.models import Profile
@@ -21,6 +22,10 @@ WEIGHT_BY_RACK_KIND = {
     RackKind.WHITEWASH: 5,
     RackKind.BLACK_BALL_LOSS: 6,
 }
+
+
+def draw_rack_kind(random: Random) -> str:
+    return random.choices(list(WEIGHT_BY_RACK_KIND), list(WEIGHT_BY_RACK_KIND.values()))[0]
 
 
 def send_request(group: Group, *, challenger: str, opponent: str, match_format: str) -> Match:
@@ -50,10 +55,7 @@ def play_to_result(timeline: Timeline, match: Match) -> Match:
     skills = [get_sample_player(player).skill for player in players]
     while match.state == MatchState.LIVE:
         (winner,) = timeline.random.choices(players, skills)
-        (kind,) = timeline.random.choices(
-            list(WEIGHT_BY_RACK_KIND), list(WEIGHT_BY_RACK_KIND.values())
-        )
-        match = play_rack(timeline, match, winner=winner, kind=kind)
+        match = play_rack(timeline, match, winner=winner, kind=draw_rack_kind(timeline.random))
     return match
 
 
