@@ -1,0 +1,7 @@
+const rootConfig = require('../app.config');
+
+module.exports = {
+  ...rootConfig,
+  platforms: [...rootConfig.platforms, 'web'],
+  web: { output: 'single' },
+};

@@ -1,0 +1,17 @@
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { setUpBrowserPreview } from './browserPreview';
+import { testLoginProvider } from './testLogins';
+import { App } from '../src/App';
+
+const isBrowser = Platform.OS === 'web';
+// A phone cannot reach `localhost`, so it uses the host that served its bundle.
+const apiHost = isBrowser ? location.hostname : Constants.expoConfig.hostUri.split(':')[0];
+const apiUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
+
+const services = { signInProviders: [testLoginProvider] };
+
+if (isBrowser) setUpBrowserPreview();
+registerRootComponent(() => <App apiUrl={apiUrl} services={services} />);

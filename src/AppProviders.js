@@ -1,0 +1,31 @@
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from './components/ui/ToastHost';
+import { connectQueryClient, persistOptions } from './hooks/queries/queryClient';
+import { ServicesContext } from './hooks/useServices';
+import { ThemeContext, usePreferredTheme } from './hooks/useTheme';
+
+export function AppProviders({ queryClient, services, children }) {
+  const theme = usePreferredTheme();
+  useEffect(() => connectQueryClient(queryClient), [queryClient]);
+
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <ServicesContext value={services}>
+          <ThemeContext value={theme}>
+            <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
+              <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+              {children}
+              <ToastHost />
+            </PersistQueryClientProvider>
+          </ThemeContext>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

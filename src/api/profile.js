@@ -1,0 +1,16 @@
+import { sendRequest } from './client';
+
+/** @typedef {import('./schema').components['schemas']} Schemas */
+
+/** @returns {Promise<Schemas['Profile']>} */
+export function getProfile() {
+  return sendRequest('GET', '/profile');
+}
+
+/**
+ * @param {Schemas['PatchedUpdateProfileRequest']} data
+ * @returns {Promise<Schemas['Profile']>}
+ */
+export function updateProfile(data) {
+  return sendRequest('PATCH', '/profile', { data });
+}

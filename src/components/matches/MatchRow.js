@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { FORMATS } from '../../config/formats';
+import { SPECIAL_EVENTS } from '../../config/specialEvents';
+import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
+import { formatTimeAgo } from '../../utils/dates';
+import { getSidesFrom } from '../../utils/matchSides';
+import { AppText } from '../ui/AppText';
+import { CardRow } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { Figure } from '../ui/Figure';
+import { Icon } from '../ui/Icon';
+import { Fill, Row } from '../ui/Layout';
+import { Monogram } from '../ui/Monogram';
+
+const CHIP_BY_STATE = {
+  awaiting_confirm: { label: 'To confirm', tone: 'highlight' },
+  disputed: { label: 'Disputed', tone: 'danger' },
+  void: { label: 'Void' },
+};
+
+function listSpecialEvents(match) {
+  const kinds = [...match.racks.map((rack) => rack.kind), match.by_default && 'default'];
+  return Object.keys(SPECIAL_EVENTS)
+    .filter((kind) => kinds.includes(kind))
+    .map((kind) => SPECIAL_EVENTS[kind]);
+}
+
+/** A match that has ended, as row `index` of `count` in a card. It opens the match. */
+export function MatchRow({ match: listedMatch, index, count }) {
+  const navigation = useNavigation();
+  const match = useDisplayedMatch(listedMatch);
+  const [first, second] = getSidesFrom(match, match.winner_id);
+  const verb = match.winner_id ? 'beat' : 'v';
+  const score = `${first.score}–${second.score}`;
+  const chip = CHIP_BY_STATE[match.state];
+  const events = listSpecialEvents(match);
+  const details = [
+    match.tournament_name || FORMATS[match.format].label,
+    formatTimeAgo(match.ended_at ?? match.started_at),
+  ].join(' · ');
+  const label = [
+    `${first.name} ${verb} ${second.name} ${score}`,
+    details,
+    ...(chip ? [chip] : events).map((item) => item.label),
+  ].join(', ');
+
+  return (
+    <CardRow
+      index={index}
+      count={count}
+      label={label}
+      onPress={() => navigation.navigate('Match', { matchId: match.id })}
+    >
+      <Monogram id={first.id} name={first.name} />
+      <Fill>
+        <AppText numberOfLines={2}>
+          <AppText variant="bodyStrong">{first.shortName}</AppText>
+          <AppText color="secondaryText"> {verb} </AppText>
+          {second.shortName}
+        </AppText>
+        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+          {details}
+        </AppText>
+      </Fill>
+      <Row gap="xs">
+        {chip ? (
+          <Chip {...chip} />
+        ) : (
+          events.map(({ icon, color }) => <Icon key={icon} name={icon} color={color} size={17} />)
+        )}
+      </Row>
+      <Figure size={24} color={match.state === 'void' ? 'secondaryText' : 'text'}>
+        {score}
+      </Figure>
+    </CardRow>
+  );
+}

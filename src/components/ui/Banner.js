@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { RowText } from './RowText';
+import { useTheme } from '../../hooks/useTheme';
+import { withOpacity } from '../../styles/themes';
+import { radii, spacing } from '../../styles/tokens';
+
+/** An inline notice in the theme colour `tone`. `children` are its actions. */
+export function Banner({ title, message, tone = 'highlight', icon = 'info', children }) {
+  const { colors } = useTheme();
+  const toneStyle = {
+    borderColor: withOpacity(colors[tone], 0.45),
+    backgroundColor: withOpacity(colors[tone], 0.1),
+  };
+  return (
+    <View role="alert" style={[styles.banner, toneStyle]}>
+      <Row>
+        <Icon name={icon} color={tone} />
+        <RowText title={title} subtitle={message} numberOfLines={0} />
+      </Row>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    gap: 10,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderRadius: radii.button,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,93 @@
+import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { IconCircle } from './IconCircle';
+import { Column } from './Layout';
+import { createStylesHook } from '../../hooks/useTheme';
+import { radii, spacing } from '../../styles/tokens';
+
+/**
+ * Asks before an action; it is open while it is rendered. `error` is a failed attempt's error,
+ * shown here because a toast would lie behind the modal. `children` are extra fields.
+ */
+export function Dialog({
+  icon,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel = 'Cancel',
+  isDestructive = false,
+  isConfirmDisabled = false,
+  isPending = false,
+  error,
+  onConfirm,
+  onCancel,
+  children,
+}) {
+  const styles = useStyles();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+          <View style={styles.dialog}>
+            <Column gap="sm" style={styles.header}>
+              <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
+              <AppText role="heading" variant="heading" align="center">
+                {title}
+              </AppText>
+              <AppText color="secondaryText" align="center">
+                {message}
+              </AppText>
+            </Column>
+            {children}
+            {error && (
+              <AppText role="alert" variant="captionStrong" color="danger" align="center">
+                {error.message}
+              </AppText>
+            )}
+            <Column gap="sm">
+              <Button
+                label={confirmLabel}
+                variant={isDestructive ? 'destructive' : 'primary'}
+                isDisabled={isConfirmDisabled}
+                isPending={isPending}
+                onPress={onConfirm}
+              />
+              <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
+            </Column>
+          </View>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.xl,
+    paddingVertical: 56,
+  },
+  dialog: {
+    width: '100%',
+    maxWidth: 380,
+    gap: spacing.lg,
+    padding: 20,
+    borderRadius: radii.half,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  header: { alignItems: 'center' },
+}));

@@ -1,0 +1,21 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from './AppText';
+import { IconCircle } from './IconCircle';
+import { Column } from './Layout';
+import { spacing } from '../../styles/tokens';
+
+/** The icon, question and explanation above a one-field form. */
+export function FormIntro({ icon, title, message }) {
+  return (
+    <Column gap="sm" style={styles.intro}>
+      <IconCircle icon={icon} size={56} />
+      <AppText role="heading" variant="display">
+        {title}
+      </AppText>
+      <AppText color="secondaryText">{message}</AppText>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ intro: { paddingVertical: spacing.md } });

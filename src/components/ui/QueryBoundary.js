@@ -1,0 +1,35 @@
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { ScreenContent } from './Screen';
+import { Skeleton } from './Skeleton';
+
+const DEFAULT_SKELETON_HEIGHTS = [150, 72, 72, 72];
+
+function describeError(error) {
+  if (error.status === null) return { icon: 'offline', title: 'You’re offline' };
+  if (error.status === 404) return { icon: 'lock', title: 'Not available' };
+  return { icon: 'error', title: 'This didn’t load' };
+}
+
+/** The state of a query that has no data: its error with Retry, or a skeleton. */
+export function QueryPlaceholder({ query, skeletonHeights = DEFAULT_SKELETON_HEIGHTS }) {
+  if (!query.isError) return <Skeleton heights={skeletonHeights} />;
+  return (
+    <EmptyState {...describeError(query.error)} tone="highlight" message={query.error.message}>
+      <Button label="Retry" icon="refresh" variant="secondary" onPress={query.refetch} />
+    </EmptyState>
+  );
+}
+
+/**
+ * Fills a screen with `children(data)`. A failed refresh keeps the old content, unless the
+ * resource is gone.
+ */
+export function QueryBoundary({ query, skeletonHeights, children }) {
+  if (query.data !== undefined && query.error?.status !== 404) return children(query.data);
+  return (
+    <ScreenContent>
+      <QueryPlaceholder query={query} skeletonHeights={skeletonHeights} />
+    </ScreenContent>
+  );
+}

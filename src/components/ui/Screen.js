@@ -1,0 +1,93 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from './AppText';
+import { Banner } from './Banner';
+import { IconButton } from './IconButton';
+import { Fill, Row } from './Layout';
+import { useRefreshControl } from './useRefreshControl';
+import { createStylesHook } from '../../hooks/useTheme';
+import { useIsOffline } from '../../stores/networkStore';
+import { spacing } from '../../styles/tokens';
+
+/**
+ * A screen's frame: safe areas, the header with Back and `actions`, the offline banner, keyboard
+ * avoidance, and a `footer` for the primary action. `title` is a string or an element.
+ */
+export function Screen({
+  title,
+  actions,
+  footer,
+  hasBackButton = true,
+  hasOfflineBanner = true,
+  children,
+}) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isOffline = useIsOffline();
+  const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const safeArea = { paddingTop: insets.top, paddingBottom: isAboveTabBar ? 0 : insets.bottom };
+
+  return (
+    <View style={[styles.screen, safeArea]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        <Row style={styles.header}>
+          {hasBackButton && <IconButton icon="back" label="Back" onPress={navigation.goBack} />}
+          <Fill>{typeof title === 'string' ? <ScreenTitle>{title}</ScreenTitle> : title}</Fill>
+          <Row gap="sm">{actions}</Row>
+        </Row>
+        {hasOfflineBanner && isOffline && (
+          <View style={styles.banner}>
+            <Banner
+              icon="offline"
+              title="Offline"
+              message="Chalkup will catch up when you’re back."
+            />
+          </View>
+        )}
+        <Fill>{children}</Fill>
+        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function ScreenTitle({ children }) {
+  return (
+    <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+      {children}
+    </AppText>
+  );
+}
+
+/** A screen's scrolling body. `onRefresh` returns a promise and turns on pull to refresh. */
+export function ScreenContent({ onRefresh, style, children }) {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      contentContainerStyle={[styles.content, style]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={useRefreshControl(onRefresh)}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  frame: { flex: 1 },
+  header: { minHeight: 64, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+  banner: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+  content: {
+    flexGrow: 1,
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingBottom: spacing.xl,
+  },
+  footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

@@ -1,0 +1,53 @@
+import { View } from 'react-native';
+
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+import { createStylesHook } from '../../hooks/useTheme';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
+
+/** `options` is a list of `{value, label}`. */
+export function SegmentedTabs({ options, value, onChange }) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={styles.tabs}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="tab"
+            label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={styles.tab}
+          >
+            <View style={[styles.segment, isSelected && styles.selected]}>
+              <AppText
+                variant="captionStrong"
+                color={isSelected ? 'primaryForeground' : 'secondaryText'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {option.label}
+              </AppText>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  tabs: {
+    flexDirection: 'row',
+    paddingHorizontal: 2,
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 2, paddingVertical: spacing.xs },
+  segment: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', borderRadius: 10 },
+  selected: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,20 @@
+import { useForm } from 'react-hook-form';
+
+/**
+ * Connects a form to `mutation`, which receives the form's values. A refusal appears beside the
+ * field that it names, or else beside the last field. The mutation sets `meta: INLINE_ERRORS`.
+ */
+export function useServerForm({ defaultValues, mutation, onSuccess }) {
+  const form = useForm({ defaultValues });
+
+  function showError(error) {
+    const fieldNames = Object.keys(defaultValues);
+    const fieldName = fieldNames.find((name) => error.fields?.[name]) ?? fieldNames.at(-1);
+    form.setError(fieldName, { message: error.fields?.[fieldName]?.[0] ?? error.message });
+  }
+
+  const submit = form.handleSubmit((values) => {
+    if (!mutation.isPending) mutation.mutate(values, { onSuccess, onError: showError });
+  });
+  return { ...form, submit };
+}

@@ -1,0 +1,34 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { GroupTabs } from './GroupTabs';
+import { useProfile } from '../hooks/queries/profile';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
+import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
+import { JoinGroupScreen } from '../screens/groups/JoinGroupScreen';
+import { HomeScreen } from '../screens/home/HomeScreen';
+
+const Stack = createNativeStackNavigator();
+
+export function SignedInStack() {
+  const needsDisplayName = useProfile().data?.display_name === '';
+  useLiveUpdates();
+
+  if (needsDisplayName) {
+    return (
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="ChooseName" component={ChooseNameScreen} />
+      </Stack.Navigator>
+    );
+  }
+
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Home" component={HomeScreen} />
+
+      <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
+      <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
+      <Stack.Screen name="Group" component={GroupTabs} />
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,25 @@
+import { createURL } from 'expo-linking';
+
+/** Deep links, such as `chalkup://join/K7M4QX`. Home stays below every linked screen. */
+export const linking = {
+  prefixes: ['chalkup://', createURL('/')],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      Home: '',
+      CreateGroup: 'create-group',
+      JoinGroup: 'join/:code?',
+      Group: {
+        path: 'groups/:groupId',
+        screens: {
+          Matches: '',
+          Leaderboard: 'leaderboard',
+          Tournaments: 'tournaments',
+          Members: 'members',
+        },
+      },
+      NewMatch: 'groups/:groupId/new-match',
+      Match: 'matches/:matchId',
+    },
+  },
+};

@@ -1,0 +1,86 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+
+import { Button } from '../../components/ui/Button';
+import { FormIntro } from '../../components/ui/FormIntro';
+import { Screen, ScreenContent } from '../../components/ui/Screen';
+import { TextField } from '../../components/ui/TextField';
+import { useSendSignInCode, useVerifySignInCode } from '../../hooks/queries/auth';
+import { useServerForm } from '../../hooks/useServerForm';
+import { showErrorToast, showToast } from '../../services/toast';
+
+const CODE_LENGTH = 6;
+const RESEND_DELAY_SECONDS = 30;
+const CODE_RULES = {
+  validate: (code) => code.length === CODE_LENGTH || `Enter all ${CODE_LENGTH} digits.`,
+};
+
+const parseCode = (text) => text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);
+
+export function VerifyCodeScreen({ route }) {
+  const { email } = route.params;
+  const verifyMutation = useVerifySignInCode(email);
+  const form = useServerForm({ defaultValues: { code: '' }, mutation: verifyMutation });
+  const code = useWatch({ control: form.control, name: 'code' });
+
+  const submitCode = useEffectEvent(() => form.submit());
+  useEffect(() => {
+    if (code.length === CODE_LENGTH) submitCode();
+  }, [code]);
+
+  return (
+    <Screen
+      footer={<Button label="Sign in" isPending={verifyMutation.isPending} onPress={form.submit} />}
+    >
+      <ScreenContent>
+        <FormIntro
+          icon="email"
+          title="Check your e-mail"
+          message={`We sent a code to ${email}. It works for 10 minutes.`}
+        />
+        <TextField
+          control={form.control}
+          name="code"
+          rules={CODE_RULES}
+          label="6-digit code"
+          isCode
+          parse={parseCode}
+          autoFocus
+          inputMode="numeric"
+          autoComplete="one-time-code"
+          onSubmitEditing={form.submit}
+        />
+        <ResendButton email={email} onSent={() => form.reset()} />
+      </ScreenContent>
+    </Screen>
+  );
+}
+
+function ResendButton({ email, onSent }) {
+  const sendCodeMutation = useSendSignInCode();
+  const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
+
+  useEffect(() => {
+    if (remainingSeconds === 0) return undefined;
+    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [remainingSeconds]);
+
+  function handleSent() {
+    setRemainingSeconds(RESEND_DELAY_SECONDS);
+    showToast({ title: 'New code sent', tone: 'success', icon: 'email' });
+    onSent();
+  }
+
+  return (
+    <Button
+      label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : 'Resend code'}
+      variant="text"
+      isDisabled={remainingSeconds > 0}
+      isPending={sendCodeMutation.isPending}
+      onPress={() =>
+        sendCodeMutation.mutate({ email }, { onSuccess: handleSent, onError: showErrorToast })
+      }
+    />
+  );
+}

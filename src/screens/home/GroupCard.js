@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Card } from '../../components/ui/Card';
+import { CountBadge } from '../../components/ui/CountBadge';
+import { Icon } from '../../components/ui/Icon';
+import { Row } from '../../components/ui/Layout';
+import { Monogram } from '../../components/ui/Monogram';
+import { RowText } from '../../components/ui/RowText';
+import { formatCount } from '../../utils/text';
+
+export function GroupCard({ group }) {
+  const navigation = useNavigation();
+  const details = [
+    formatCount(group.member_count, 'member'),
+    group.role === 'admin' ? 'Admin' : 'Member',
+    group.join_code,
+  ];
+  const unreadLabels = group.unread_count > 0 ? [`${group.unread_count} unread`] : [];
+
+  return (
+    <Card
+      label={[group.name, ...details, ...unreadLabels].join(', ')}
+      onPress={() => navigation.navigate('Group', { groupId: group.id })}
+    >
+      <Row>
+        <Monogram id={group.id} name={group.name} size={44} />
+        <RowText title={group.name} subtitle={details.join(' · ')} />
+        <Row gap="xs">
+          <CountBadge count={group.unread_count} />
+          <Icon name="chevronRight" color="secondaryText" />
+        </Row>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+
+import { GroupCard } from './GroupCard';
+import { LiveMatchHero } from './LiveMatchHero';
+import { ProfileButton } from './ProfileButton';
+import { WelcomeCard } from './WelcomeCard';
+import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
+import { AppText } from '../../components/ui/AppText';
+import { Button, ButtonRow } from '../../components/ui/Button';
+import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { Screen, ScreenContent } from '../../components/ui/Screen';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useGroups } from '../../hooks/queries/groups';
+import { useOpenMatches } from '../../hooks/queries/matches';
+import { useMatchPrompts } from '../../hooks/useMatchPrompts';
+
+export function HomeScreen() {
+  const queryClient = useQueryClient();
+  const groupsQuery = useGroups();
+  const title = (
+    <AppText role="heading" variant="title">
+      Chalkup
+    </AppText>
+  );
+
+  return (
+    <Screen title={title} hasBackButton={false} actions={<ProfileButton />}>
+      <QueryBoundary query={groupsQuery}>
+        {(groups) => (
+          <ScreenContent onRefresh={() => queryClient.invalidateQueries()}>
+            <LiveMatches groups={groups} />
+            <Prompts />
+            {groups.length === 0 ? <WelcomeCard /> : <Groups groups={groups} />}
+          </ScreenContent>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+function LiveMatches({ groups }) {
+  const openMatches = useOpenMatches().data ?? [];
+  return openMatches
+    .filter((match) => match.state === 'live')
+    .map((match) => (
+      <LiveMatchHero
+        key={match.id}
+        match={match}
+        groupName={groups.find(({ id }) => id === match.group_id)?.name}
+      />
+    ));
+}
+
+function Prompts() {
+  const prompts = useMatchPrompts();
+  return (
+    <>
+      <PromptSection title="Needs you" prompts={prompts.filter(({ action }) => action)} />
+      <PromptSection title="Waiting on others" prompts={prompts.filter(({ action }) => !action)} />
+    </>
+  );
+}
+
+function PromptSection({ title, prompts }) {
+  if (prompts.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      {prompts.map((prompt) => (
+        <MatchPromptCard key={prompt.match.id} prompt={prompt} />
+      ))}
+    </>
+  );
+}
+
+function Groups({ groups }) {
+  const navigation = useNavigation();
+  return (
+    <>
+      <SectionTitle>Your groups</SectionTitle>
+      {groups.map((group) => (
+        <GroupCard key={group.id} group={group} />
+      ))}
+      <ButtonRow>
+        <Button
+          label="Create group"
+          icon="add"
+          variant="secondary"
+          onPress={() => navigation.navigate('CreateGroup')}
+        />
+        <Button
+          label="Join with code"
+          icon="joinCode"
+          variant="secondary"
+          onPress={() => navigation.navigate('JoinGroup')}
+        />
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,20 @@
+import { getSidesFrom } from './matchSides';
+import { FORMATS } from '../config/formats';
+
+/** Returns, for example, "Race to 5" or "Winter Cup · Semi-final · Race to 5". */
+export function describeMatchContext(match) {
+  return [match.tournament_name, match.fixture_label, FORMATS[match.format].label]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** Returns the score as the participant `profileId` would say it. */
+export function describeOwnScore(match, profileId) {
+  const [own, opponent] = getSidesFrom(match, profileId);
+  const score = `${own.score}–${opponent.score}`;
+  if (own.score === opponent.score) return `Level with ${opponent.shortName} at ${score}`;
+  const isLeading = own.score > opponent.score;
+  if (match.winner_id)
+    return `You ${isLeading ? 'beat' : 'lost to'} ${opponent.shortName} ${score}`;
+  return `You ${isLeading ? 'lead' : 'trail'} ${opponent.shortName} ${score}`;
+}

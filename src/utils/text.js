@@ -1,0 +1,19 @@
+/** Returns, for example, "1 rack" or "2 racks". */
+export function formatCount(count, singular, plural = `${singular}s`) {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function getInitials(name) {
+  const words = name.trim().split(/\s+/).slice(0, 2);
+  return words.map((word) => Array.from(word)[0]?.toUpperCase()).join('');
+}
+
+/** Ignores case, Latin accents and surrounding spaces. */
+export function matchesSearch(text, searchText) {
+  const normalizeText = (value) =>
+    value
+      .normalize('NFKD')
+      .replace(/[\u0300-\u036f]/g, '')
+      .toLowerCase();
+  return normalizeText(text).includes(normalizeText(searchText.trim()));
+}

@@ -1,0 +1,34 @@
+/** Stands in for `ReconnectingWebSocket`. A test opens it, closes it and sends it frames. */
+export class FakeSocket {
+  static instances = [];
+
+  static findByPath(path) {
+    return FakeSocket.instances.findLast((socket) => socket.url.endsWith(path));
+  }
+
+  OPEN = 1;
+  readyState = 0;
+  send = jest.fn();
+  reconnect = jest.fn();
+  close = jest.fn();
+
+  constructor(url, protocols) {
+    this.url = url;
+    this.protocols = protocols;
+    FakeSocket.instances.push(this);
+  }
+
+  emitOpen() {
+    this.readyState = this.OPEN;
+    this.onopen();
+  }
+
+  emitClose() {
+    this.readyState = 0;
+    this.onclose();
+  }
+
+  emitFrame(type, data) {
+    this.onmessage({ data: JSON.stringify({ type, data }) });
+  }
+}

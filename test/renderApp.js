@@ -1,0 +1,61 @@
+import { act, render } from '@testing-library/react-native';
+import MockAdapter from 'axios-mock-adapter';
+import { Linking } from 'react-native';
+
+import { FakeSocket } from './FakeSocket';
+import { buildGroup, buildProfile } from './fixtures';
+import { configureApiClient, httpClient } from '../src/api/client';
+import { AppProviders } from '../src/AppProviders';
+import { createQueryClient } from '../src/hooks/queries/queryClient';
+import { RootNavigator } from '../src/navigation/RootNavigator';
+import { endSession, useAuthStore } from '../src/stores/authStore';
+import { setServerReachable, useNetworkStore } from '../src/stores/networkStore';
+import { usePreferencesStore } from '../src/stores/preferencesStore';
+
+/** The API's stand-in. Registering a route again replaces its default reply. */
+export const server = new MockAdapter(httpClient);
+
+beforeEach(() => {
+  jest.useFakeTimers();
+  server.reset();
+  server.onGet('/auth/providers').reply(200, { providers: [] });
+  server.onGet('/profile').reply(200, buildProfile());
+  server.onGet('/groups').reply(200, [buildGroup()]);
+  server.onGet('/profile/open-matches').reply(200, []);
+  useNetworkStore.setState(useNetworkStore.getInitialState());
+  usePreferencesStore.setState(usePreferencesStore.getInitialState());
+});
+
+afterEach(() => jest.clearAllTimers());
+
+export const buildError = (code, message, fields) => ({ error: { code, message, fields } });
+
+/** Runs the timers and promises that are due within `durationMs`. */
+export function advanceTime(durationMs = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+/** Renders the whole app at the deep link `path`, signed in as `profileId` unless that is null. */
+export async function renderApp({ path = '', profileId = 'sam', services } = {}) {
+  configureApiClient({
+    baseUrl: 'http://api.test',
+    getToken: () => useAuthStore.getState().token,
+    onUnauthorized: endSession,
+    onReachabilityChange: setServerReachable,
+  });
+  useAuthStore.setState({ token: profileId && 'token', profileId });
+  jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`chalkup://${path}`);
+
+  render(
+    <AppProviders queryClient={createQueryClient()} services={{ signInProviders: [], ...services }}>
+      <RootNavigator />
+    </AppProviders>,
+  );
+  // Storage, the deep link, the screen's queries and their dependants each take one pass.
+  for (let passIndex = 0; passIndex < 4; passIndex += 1) await advanceTime(1);
+}
+
+export async function emitFrame(path, type, data) {
+  act(() => FakeSocket.findByPath(path).emitFrame(type, data));
+  await advanceTime(1);
+}
