@@ -19,6 +19,9 @@ def production_rate_limits(settings, time_machine):
     time_machine.move_to(timezone.now(), tick=False)
 
 
+pytest_plugins = ["testing.mock_services.fixtures"]
+
+
 @pytest.fixture
 def group(db):
     return create_test_group()

@@ -95,11 +95,30 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /billing/plans:
+    get:
+      operationId: list_plans
+      description: Every plan's limits, from the lowest plan to the highest.
+      tags:
+      - billing
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /billing/purchases:
     post:
       operationId: record_purchase
-      description: A view validates its input, calls one service or selector, and
-        serializes the result.
+      description: Verify a purchase with its store. An expired or unpaid one grants
+        no plan.
       tags:
       - billing
       requestBody:
@@ -213,6 +232,68 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Group'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/exports:
+    post:
+      operationId: create_export
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CreateExportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Export'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /groups/{group_id}/exports/{export_id}:
+    get:
+      operationId: download_export
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: export_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: group_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - groups
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            text/csv:
+              schema:
+                type: string
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1220,6 +1301,19 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+    delete:
+      operationId: delete_account
+      description: Erase the account and leave every group. A store subscription is
+        not cancelled.
+      tags:
+      - profile
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /profile/open-matches:
     get:
       operationId: list_open_matches
@@ -1534,6 +1628,20 @@ components:
           type: integer
           minimum: 0
           description: Omit it to confirm the current result.
+    CreateExportRequest:
+      type: object
+      properties:
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+      required:
+      - format
     CreateMatchRequest:
       type: object
       properties:
@@ -1705,6 +1813,22 @@ components:
       - event
       - leaders
       - total
+    Export:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        file_name:
+          type: string
+        download_url:
+          type: string
+          format: uri
+          description: Needs the bearer token.
+      required:
+      - download_url
+      - file_name
+      - id
     Fixture:
       type: object
       properties:
@@ -2474,6 +2598,40 @@ components:
           type: string
           minLength: 2
           maxLength: 24
+    Plan:
+      type: object
+      properties:
+        id:
+          enum:
+          - free
+          - player
+          - club
+          type: string
+          x-spec-enum-id: d85174075641c93f
+        max_match_count:
+          type: integer
+          nullable: true
+          description: Null is unlimited.
+        max_group_count:
+          type: integer
+          nullable: true
+          description: Null is unlimited.
+        max_member_count:
+          type: integer
+        max_entrant_count:
+          type: integer
+        can_create_tournaments:
+          type: boolean
+        can_export_standings:
+          type: boolean
+      required:
+      - can_create_tournaments
+      - can_export_standings
+      - id
+      - max_entrant_count
+      - max_group_count
+      - max_match_count
+      - max_member_count
     Player:
       type: object
       properties:
@@ -2552,12 +2710,25 @@ components:
           x-spec-enum-id: d85174075641c93f
         free_matches_used:
           type: integer
+        free_matches_left:
+          type: integer
+          nullable: true
+          readOnly: true
+          description: Null on a paid plan. A started, unconfirmed match counts as
+            used.
+        subscription:
+          allOf:
+          - $ref: '#/components/schemas/Subscription'
+          nullable: true
+          readOnly: true
       required:
       - display_name
       - email
+      - free_matches_left
       - free_matches_used
       - id
       - plan
+      - subscription
     PromotionTarget:
       type: object
       description: 'The shortest path to Pro: `win_count` wins in the next `match_count`
@@ -2589,7 +2760,7 @@ components:
         purchase_token:
           type: string
           minLength: 1
-          maxLength: 4096
+          maxLength: 2048
       required:
       - purchase_token
       - store
@@ -2741,6 +2912,16 @@ components:
           type: string
           minLength: 1
           maxLength: 8192
+        nonce:
+          type: string
+          minLength: 1
+          description: Required by Apple.
+          maxLength: 256
+        authorization_code:
+          type: string
+          minLength: 1
+          description: Required by Apple.
+          maxLength: 1024
       required:
       - id_token
       - provider
@@ -2789,6 +2970,20 @@ components:
       - previous_rank
       - profile_id
       - rank
+    Subscription:
+      type: object
+      properties:
+        store:
+          type: string
+        expires_at:
+          type: string
+          format: date-time
+        will_renew:
+          type: boolean
+      required:
+      - expires_at
+      - store
+      - will_renew
     Tournament:
       type: object
       properties:
@@ -3251,6 +3446,16 @@ components:
               type: string
             message:
               type: string
+            reason:
+              description: 'With `subscription_required`: the plan limit that was
+                reached.'
+              type: string
+              enum:
+              - matches
+              - groups
+              - tournaments
+              - entrants
+              - export
             fields:
               type: object
               additionalProperties:

@@ -25,6 +25,7 @@ INSTALLED_APPS = [
     "chalkup.matches",
     "chalkup.stats",
     "chalkup.tournaments",
+    "chalkup.exports",
     "chalkup.workflows",
 ]
 MIDDLEWARE = ["django.middleware.security.SecurityMiddleware"]
@@ -86,6 +87,18 @@ CELERY_BEAT_SCHEDULE = {
         "task": "chalkup.workflows.tasks.confirm_overdue_matches",
         "schedule": timedelta(minutes=1),
     },
+    "queue-due-subscription-checks": {
+        "task": "chalkup.billing.tasks.queue_due_subscription_checks",
+        "schedule": timedelta(minutes=5),
+    },
+    "delete-expired-exports": {
+        "task": "chalkup.exports.tasks.delete_expired_exports",
+        "schedule": timedelta(minutes=15),
+    },
+    "revoke-apple-tokens": {
+        "task": "chalkup.accounts.tasks.revoke_apple_tokens",
+        "schedule": timedelta(hours=1),
+    },
     "delete-expired-credentials": {
         "task": "chalkup.accounts.tasks.delete_expired_credentials",
         "schedule": timedelta(hours=1),
@@ -98,14 +111,52 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL", default=f"Chalkup <no-reply@{
 
 # Provider name -> dotted path of a function that returns a `VerifiedIdentity`.
 IDENTITY_PROVIDERS: dict[str, str] = {}
-# Store name -> dotted path of a function that returns the `Plan` that a purchase grants.
+# Store name -> dotted path of a function that returns a `StorePurchase`.
 BILLING_STORES: dict[str, str] = {}
+
+# Each provider and store is off without its first variable, and then requires the others.
+if GOOGLE_CLIENT_IDS := env.list("GOOGLE_CLIENT_IDS", default=[]):
+    GOOGLE_CERTIFICATES_URL = env.str(
+        "GOOGLE_CERTIFICATES_URL", default="https://www.googleapis.com/oauth2/v1/certs"
+    )
+    IDENTITY_PROVIDERS["google"] = "chalkup.accounts.providers.google.verify_google_identity"
+
+if APPLE_SIGN_IN_KEY_ID := env.str("APPLE_SIGN_IN_KEY_ID", default=""):
+    APPLE_SIGN_IN_PRIVATE_KEY = env.str("APPLE_SIGN_IN_PRIVATE_KEY", multiline=True)
+    APPLE_TEAM_ID = env.str("APPLE_TEAM_ID")
+    APPLE_BUNDLE_ID = env.str("APPLE_BUNDLE_ID")
+    APPLE_ID_URL = env.str("APPLE_ID_URL", default="https://appleid.apple.com")
+    IDENTITY_PROVIDERS["apple"] = "chalkup.accounts.providers.apple.verify_apple_identity"
+
+if APP_STORE_KEY_ID := env.str("APP_STORE_KEY_ID", default=""):
+    APP_STORE_PRIVATE_KEY = env.str("APP_STORE_PRIVATE_KEY", multiline=True)
+    APP_STORE_ISSUER_ID = env.str("APP_STORE_ISSUER_ID")
+    APPLE_BUNDLE_ID = env.str("APPLE_BUNDLE_ID")
+    APP_STORE_API_URL = env.str(
+        "APP_STORE_API_URL", default="https://api.storekit.itunes.apple.com"
+    )
+    APP_STORE_SANDBOX_API_URL = env.str(
+        "APP_STORE_SANDBOX_API_URL", default="https://api.storekit-sandbox.itunes.apple.com"
+    )
+    BILLING_STORES["app_store"] = "chalkup.billing.stores.app_store.fetch_app_store_purchase"
+
+if GOOGLE_PLAY_SERVICE_ACCOUNT := env.str("GOOGLE_PLAY_SERVICE_ACCOUNT", default=""):
+    ANDROID_PACKAGE_NAME = env.str("ANDROID_PACKAGE_NAME")
+    GOOGLE_PLAY_API_URL = env.str(
+        "GOOGLE_PLAY_API_URL", default="https://androidpublisher.googleapis.com"
+    )
+    BILLING_STORES["google_play"] = "chalkup.billing.stores.google_play.fetch_google_play_purchase"
+
+# Holds the exports. The API and the worker must share it, and no web server may publish it.
+MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 
 # Scope -> (request count, window). A whole pub shares one IP address, so those limits are high.
 RATE_LIMITS = {
     "sign_in_code_per_email": (5, timedelta(minutes=15)),
     "sign_in_per_ip_address": (600, timedelta(minutes=15)),
     "join_per_profile": (10, timedelta(minutes=10)),
+    "purchase_per_profile": (30, timedelta(minutes=10)),
+    "export_per_profile": (30, timedelta(minutes=10)),
     "join_per_ip_address": (600, timedelta(minutes=10)),
 }
 

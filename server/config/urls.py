@@ -15,6 +15,7 @@ urlpatterns = [
     path("", include("chalkup.api.special_events")),
     path("", include("chalkup.api.tournaments.views")),
     path("", include("chalkup.api.tournaments.list_views")),
+    path("", include("chalkup.api.exports")),
     path("", include("chalkup.api.notifications")),
 ]
 

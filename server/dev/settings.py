@@ -24,4 +24,4 @@ IDENTITY_PROVIDERS = {
     **production_settings.IDENTITY_PROVIDERS,
     "dev": "dev.identity_provider.verify_dev_identity",
 }
-BILLING_STORES = {**production_settings.BILLING_STORES, "dev": "dev.store.verify_dev_purchase"}
+BILLING_STORES = {**production_settings.BILLING_STORES, "dev": "dev.store.fetch_dev_purchase"}

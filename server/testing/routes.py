@@ -81,6 +81,9 @@ GROUP_ROUTES = [
         is_open_to_members=True,
     ),
     Route("get", "/matches/{match_id}/standing-changes", is_open_to_members=True),
+    # Exports
+    Route("post", "/groups/{group_id}/exports", {"format": "r3"}),
+    Route("get", "/groups/{group_id}/exports/{export_id}"),
     # Scoring
     Route(
         "post",

@@ -16,3 +16,4 @@ from dev.settings import *  # noqa: E402, F403
 
 CELERY_TASK_ALWAYS_EAGER = True
 CELERY_TASK_EAGER_PROPAGATES = True
+STORAGES = {"default": {"BACKEND": "django.core.files.storage.InMemoryStorage"}}

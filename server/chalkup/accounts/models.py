@@ -44,11 +44,19 @@ class Identity(BaseModel):
     profile = models.ForeignKey(Profile, on_delete=models.CASCADE, related_name="identities")
     provider = models.CharField(max_length=16)
     subject = models.CharField(max_length=255)
+    # Only Apple issues one. It is kept so that account deletion can revoke it.
+    refresh_token = models.TextField(blank=True)
 
     class Meta:
         constraints = [
             models.UniqueConstraint(fields=["provider", "subject"], name="identity_unique_subject")
         ]
+
+
+class PendingRevocation(BaseModel):
+    """A deleted account's Apple refresh token, kept until Apple confirms its revocation."""
+
+    refresh_token = models.TextField()
 
 
 class SignInCode(BaseModel):

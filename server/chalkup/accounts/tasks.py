@@ -1,3 +1,5 @@
+from contextlib import suppress
+
 from celery import shared_task
 from django.core.mail import send_mail
 from django.utils import timezone
@@ -6,9 +8,12 @@ from chalkup.accounts.models import (
     SIGN_IN_CODE_LIFETIME,
     TOKEN_IDLE_LIFETIME,
     DeviceToken,
+    PendingRevocation,
     SignInCode,
 )
+from chalkup.accounts.providers.apple import revoke_refresh_token
 from chalkup.accounts.sign_in_codes import create_sign_in_code
+from chalkup.core.outside_services import OutsideServiceError
 
 
 # `smtplib.SMTPException` is a subclass of `OSError`.
@@ -34,3 +39,12 @@ def delete_expired_credentials() -> None:
     now = timezone.now()
     SignInCode.objects.filter(expires_at__lt=now).delete()
     DeviceToken.objects.filter(last_used_at__lt=now - TOKEN_IDLE_LIFETIME).delete()
+
+
+@shared_task
+def revoke_apple_tokens() -> None:
+    for revocation in PendingRevocation.objects.all():
+        # After a failure the row remains for the next scheduled run.
+        with suppress(OutsideServiceError):
+            revoke_refresh_token(revocation.refresh_token)
+            revocation.delete()

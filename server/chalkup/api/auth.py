@@ -30,6 +30,10 @@ class VerifyCodeSerializer(SendCodeSerializer):
 class SocialSignInSerializer(Serializer):
     provider = serializers.CharField(max_length=16)
     id_token = serializers.CharField(max_length=8192)
+    nonce = serializers.CharField(max_length=256, required=False, help_text="Required by Apple.")
+    authorization_code = serializers.CharField(
+        max_length=1024, required=False, help_text="Required by Apple."
+    )
 
 
 class SessionSerializer(Serializer):

@@ -1,4 +1,4 @@
-"""Turns every failure into `{"error": {"code", "message", "fields"?}}`."""
+"""Turns every failure into `{"error": {"code", "message", "fields"?, "reason"?}}`."""
 
 import logging
 from http import HTTPStatus
@@ -12,6 +12,7 @@ from kombu.exceptions import OperationalError as BrokerOperationalError
 from redis.exceptions import RedisError
 from rest_framework import exceptions
 
+from chalkup.billing.errors import SubscriptionRequiredError
 from chalkup.core.errors import (
     DomainError,
     InvalidInputError,
@@ -33,6 +34,8 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> JsonRespo
             response = _build_domain_response(exception)
             response["Retry-After"] = exception.retry_after_seconds
             return response
+        case SubscriptionRequiredError():
+            return _build_domain_response(exception, reason=exception.reason)
         case DomainError():
             return _build_domain_response(exception)
         case exceptions.ValidationError():
@@ -75,8 +78,8 @@ def _build_response(status_code: int, code: str, message: str, **extra: Any) -> 
     return JsonResponse({"error": {"code": code, "message": message, **extra}}, status=status_code)
 
 
-def _build_domain_response(error: DomainError) -> JsonResponse:
-    return _build_response(error.status_code, error.code, error.message)
+def _build_domain_response(error: DomainError, **extra: Any) -> JsonResponse:
+    return _build_response(error.status_code, error.code, error.message, **extra)
 
 
 def _build_validation_response(detail: Any) -> JsonResponse:

@@ -2,6 +2,8 @@
 
 from typing import Any
 
+from chalkup.billing.errors import LimitReason
+
 ERROR_SCHEMA = {
     "type": "object",
     "required": ["error"],
@@ -12,6 +14,11 @@ ERROR_SCHEMA = {
             "properties": {
                 "code": {"type": "string"},
                 "message": {"type": "string"},
+                "reason": {
+                    "description": "With `subscription_required`: the plan limit that was reached.",
+                    "type": "string",
+                    "enum": [reason.value for reason in LimitReason],
+                },
                 "fields": {
                     "type": "object",
                     "additionalProperties": {"type": "array", "items": {"type": "string"}},

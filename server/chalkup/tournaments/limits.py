@@ -1,7 +1,7 @@
 """Who may create a tournament, and how many may enter it."""
 
 from chalkup.accounts.models import Profile
-from chalkup.billing.errors import SubscriptionRequiredError
+from chalkup.billing.errors import LimitReason, SubscriptionRequiredError
 from chalkup.billing.limits import get_plan_limits
 from chalkup.core.errors import DomainError, InvalidInputError
 from chalkup.groups.errors import AdminRequiredError
@@ -24,7 +24,9 @@ def find_create_error(membership: Membership) -> DomainError | None:
     if not membership.is_admin:
         return AdminRequiredError("Only a group admin can create a tournament.")
     if not get_plan_limits(membership.profile).can_create_tournaments:
-        return SubscriptionRequiredError("Creating a tournament needs the Player or Club plan.")
+        return SubscriptionRequiredError(
+            "Creating a tournament needs the Player or Club plan.", reason=LimitReason.TOURNAMENTS
+        )
     return None
 
 
@@ -67,5 +69,5 @@ def _find_plan_error(group: Group, *, entrant_count: int, caller: Profile) -> Do
         return None
     message = f"A tournament of more than {max_count} players needs"
     if caller.id == group.owner_id:
-        return SubscriptionRequiredError(f"{message} the Club plan.")
+        return SubscriptionRequiredError(f"{message} the Club plan.", reason=LimitReason.ENTRANTS)
     return OwnerSubscriptionRequiredError(f"{message} the group’s owner to have the Club plan.")

@@ -1,5 +1,6 @@
 import pytest
 
+from chalkup.exports.services import create_export
 from testing.tournaments import add_entrants, invite_entrants
 
 
@@ -16,4 +17,5 @@ def route_ids(group, admin, live_match, player_a, player_b):
         "opponent_id": player_b.id,
         "admin_id": admin.id,
         "entrant_id": entrant.id,
+        "export_id": create_export(group_id=group.id, profile=admin, match_format="r3").id,
     }

@@ -6,7 +6,7 @@ from django.utils.crypto import get_random_string
 
 from chalkup.accounts.models import Plan, Profile
 from chalkup.accounts.profiles import lock_active_profile
-from chalkup.billing.errors import SubscriptionRequiredError
+from chalkup.billing.errors import LimitReason, SubscriptionRequiredError
 from chalkup.billing.limits import get_plan_limits
 from chalkup.core.publishing import publish_access_change
 from chalkup.groups.access import lock_group_for_admin
@@ -85,4 +85,4 @@ def _require_capacity(group: Group) -> None:
 def _require_group_allowance(profile: Profile) -> None:
     max_group_count = get_plan_limits(profile).max_group_count
     if max_group_count is not None and list_memberships(profile.id).count() >= max_group_count:
-        raise SubscriptionRequiredError
+        raise SubscriptionRequiredError(reason=LimitReason.GROUPS)

@@ -2,25 +2,34 @@
 
 from chalkup.accounts.models import Plan, Profile
 from chalkup.accounts.profiles import lock_profiles
-from chalkup.billing.errors import OpponentSubscriptionRequiredError, SubscriptionRequiredError
+from chalkup.billing.errors import (
+    LimitReason,
+    OpponentSubscriptionRequiredError,
+    SubscriptionRequiredError,
+)
 from chalkup.billing.limits import get_plan_limits
 from chalkup.matches.models import UNSETTLED_STATES, Match
 from chalkup.matches.selectors import list_player_matches
 
 
-def has_match_allowance(profile: Profile) -> bool:
+def count_free_matches_left(profile: Profile) -> int | None:
+    """Return how many more matches the profile may start, or None if its plan has no limit."""
     max_match_count = get_plan_limits(profile).max_match_count
     if max_match_count is None:
-        return True
+        return None
     unsettled_count = list_player_matches(profile.id).filter(state__in=UNSETTLED_STATES).count()
-    return profile.free_matches_used + unsettled_count < max_match_count
+    return max(0, max_match_count - profile.free_matches_used - unsettled_count)
+
+
+def has_match_allowance(profile: Profile) -> bool:
+    return count_free_matches_left(profile) != 0
 
 
 def require_match_allowance(match: Match, *, caller: Profile) -> None:
     player_by_id = {player.id: player for player in lock_profiles(match.player_ids)}
     opponent_id = match.get_opponent_id(caller.id)
     if not has_match_allowance(player_by_id[caller.id]):
-        raise SubscriptionRequiredError
+        raise SubscriptionRequiredError(reason=LimitReason.MATCHES)
     if not has_match_allowance(player_by_id[opponent_id]):
         opponent_name = match.membership_by_profile_id[opponent_id].display_name
         raise OpponentSubscriptionRequiredError(opponent_name=opponent_name)

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from django.db import transaction
 
 from chalkup.accounts.models import Profile
-from chalkup.billing.errors import SubscriptionRequiredError
+from chalkup.billing.errors import LimitReason, SubscriptionRequiredError
 from chalkup.core.errors import InvalidInputError
 from chalkup.groups.access import lock_group_for_member, require_format_allowed
 from chalkup.groups.selectors import list_members
@@ -155,7 +155,7 @@ def _require_eligible_members(tournament: Tournament, profile_ids: list[UUID]) -
 
 def _require_entry_allowance(profile: Profile) -> None:
     if not has_match_allowance(profile):
-        raise SubscriptionRequiredError
+        raise SubscriptionRequiredError(reason=LimitReason.MATCHES)
 
 
 def _get_own_invitation(tournament: Tournament, profile: Profile) -> Invitation:

@@ -1,0 +1,100 @@
+"""The App Store Server API. The purchase token is a transaction id."""
+
+import time
+from datetime import UTC, datetime
+from http import HTTPStatus
+from typing import Any
+from uuid import UUID
+
+import jwt
+from django.conf import settings
+
+from chalkup.billing.errors import UnknownPurchaseError
+from chalkup.billing.purchases import PLAN_BY_PRODUCT_ID, StorePurchase, parse_buyer_id
+from chalkup.core.outside_services import OutsideServiceError, call_service
+
+SERVICE_NAME = "the App Store"
+API_TOKEN_LIFETIME_SECONDS = 5 * 60
+ACTIVE_STATUS = 1
+GRACE_PERIOD_STATUS = 4
+AUTO_RENEW_ON = 1
+
+
+def fetch_app_store_purchase(*, purchase_token: str, profile_id: UUID) -> StorePurchase:
+    if not (purchase_token.isascii() and purchase_token.isdigit()):
+        raise UnknownPurchaseError
+
+    purchases = [
+        purchase
+        for subscription_group in _fetch_statuses(purchase_token)["data"]
+        for item in subscription_group["lastTransactions"]
+        if (purchase := _parse_item(item))
+    ]
+    if not purchases:
+        raise UnknownPurchaseError
+    # The response lists all of the customer's subscriptions in this app.
+    return max(
+        purchases,
+        key=lambda item: (item.buyer_id == profile_id, item.is_active, item.expires_at),
+    )
+
+
+def _fetch_statuses(transaction_id: str) -> dict[str, Any]:
+    """Ask production, then the sandbox, where App Review and TestFlight buy."""
+    status_codes = []
+    for api_url in (settings.APP_STORE_API_URL, settings.APP_STORE_SANDBOX_API_URL):
+        status_code, body = call_service(
+            SERVICE_NAME,
+            "GET",
+            f"{api_url}/inApps/v1/subscriptions/{transaction_id}",
+            headers={"Authorization": f"Bearer {_create_api_token()}"},
+            # Production answers 401 until the app's first release.
+            expected_error_statuses=[
+                HTTPStatus.BAD_REQUEST,
+                HTTPStatus.UNAUTHORIZED,
+                HTTPStatus.NOT_FOUND,
+            ],
+        )
+        if status_code == HTTPStatus.OK:
+            return body
+        status_codes.append(status_code)
+
+    if HTTPStatus.UNAUTHORIZED in status_codes:
+        raise OutsideServiceError(SERVICE_NAME, cause=f"statuses {status_codes}")
+    raise UnknownPurchaseError
+
+
+def _parse_item(item: dict[str, Any]) -> StorePurchase | None:
+    transaction = _decode_payload(item["signedTransactionInfo"])
+    plan = PLAN_BY_PRODUCT_ID.get(transaction["productId"])
+    if plan is None or transaction["bundleId"] != settings.APPLE_BUNDLE_ID:
+        return None
+
+    return StorePurchase(
+        external_id=transaction["originalTransactionId"],
+        buyer_id=parse_buyer_id(transaction.get("appAccountToken")),
+        plan=plan,
+        is_active=item["status"] in (ACTIVE_STATUS, GRACE_PERIOD_STATUS),
+        will_renew=_decode_payload(item["signedRenewalInfo"])["autoRenewStatus"] == AUTO_RENEW_ON,
+        expires_at=datetime.fromtimestamp(transaction["expiresDate"] / 1000, UTC),
+    )
+
+
+def _decode_payload(signed_payload: str) -> dict[str, Any]:
+    # The payload came from Apple's server over TLS, never through the app.
+    return jwt.decode(signed_payload, options={"verify_signature": False})
+
+
+def _create_api_token() -> str:
+    issued_at = int(time.time())
+    return jwt.encode(
+        {
+            "iss": settings.APP_STORE_ISSUER_ID,
+            "aud": "appstoreconnect-v1",
+            "bid": settings.APPLE_BUNDLE_ID,
+            "iat": issued_at,
+            "exp": issued_at + API_TOKEN_LIFETIME_SECONDS,
+        },
+        jwt.Key.load(settings.APP_STORE_PRIVATE_KEY, "ES256"),
+        headers={"kid": settings.APP_STORE_KEY_ID},
+    )

@@ -1,0 +1,77 @@
+import pytest
+
+from config import settings as production_settings
+from testing.clients import create_client, get_error
+from testing.factories import add_member
+from testing.matches import finish_and_confirm_match, start_match
+
+
+def test_plan_list_holds_every_plans_limits(buyer):
+    plans = create_client(buyer).get("/billing/plans").json()
+
+    assert [list(plan.values()) for plan in plans] == [
+        ["free", 3, 1, 16, 16, False, False],
+        ["player", None, None, 16, 16, True, False],
+        ["club", None, None, 200, 64, True, True],
+    ]
+
+
+def test_free_matches_left_counts_confirmed_and_live_matches(group, player_a):
+    free_player = add_member(group, plan="free")
+    finish_and_confirm_match(start_match(group, free_player, player_a))
+    start_match(group, free_player, player_a)
+
+    assert create_client(free_player).get("/profile").json()["free_matches_left"] == 1
+
+
+def test_paid_plan_has_no_match_count(player_a):
+    assert create_client(player_a).get("/profile").json()["free_matches_left"] is None
+
+
+def test_refusal_names_the_limit_that_was_reached(group):
+    response = create_client(add_member(group, plan="free")).post("/groups", {"name": "Second"})
+
+    assert response.json()["error"] == {
+        "code": "subscription_required",
+        "message": "Subscription required",
+        "reason": "groups",
+    }
+
+
+def test_profile_update_cannot_set_the_plan(buyer, get_plan):
+    create_client(buyer).patch("/profile", {"display_name": "Sam", "plan": "club"})
+
+    assert get_plan() == "free"
+
+
+def test_purchase_request_cannot_choose_the_plan(app_store, buyer, submit_purchase):
+    assert submit_purchase({**app_store.sell(buyer), "plan": "club"}).json()["plan"] == "player"
+
+
+@pytest.mark.parametrize(
+    ("purchase_token", "expected_plan"), [("player", "player"), ("expired", "free")]
+)
+def test_dev_store_replaces_the_plan(submit_purchase, purchase_token, expected_plan):
+    submit_purchase({"store": "dev", "purchase_token": "club"})
+
+    response = submit_purchase({"store": "dev", "purchase_token": purchase_token})
+
+    assert response.json()["plan"] == expected_plan
+
+
+def test_production_settings_refuse_the_dev_store(settings, submit_purchase):
+    settings.BILLING_STORES = production_settings.BILLING_STORES
+
+    response = submit_purchase({"store": "dev", "purchase_token": "club"})
+
+    assert get_error(response) == (400, "invalid_input")
+
+
+def test_production_settings_refuse_the_dev_provider(db, settings):
+    settings.IDENTITY_PROVIDERS = production_settings.IDENTITY_PROVIDERS
+
+    response = create_client().post(
+        "/auth/social", {"provider": "dev", "id_token": "a@example.com"}
+    )
+
+    assert get_error(response) == (400, "invalid_input")
