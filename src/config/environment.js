@@ -1,0 +1,10 @@
+// Expo inlines each `process.env.EXPO_PUBLIC_*` expression when it bundles the app.
+
+/** Where a person without the app gets it. Invite messages omit it when it is not set. */
+export const DOWNLOAD_URL = process.env.EXPO_PUBLIC_DOWNLOAD_URL;
+
+/** `{label, url}` for each legal document whose address is set. */
+export const LEGAL_LINKS = [
+  { label: 'Terms of use', url: process.env.EXPO_PUBLIC_TERMS_URL },
+  { label: 'Privacy policy', url: process.env.EXPO_PUBLIC_PRIVACY_URL },
+].filter(({ url }) => url);
