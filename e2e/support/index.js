@@ -18,22 +18,24 @@ export const test = baseTest.extend({
    * phone fails the test.
    */
   openPhone: async ({ browser }, provide) => {
-    const contexts = [];
+    const phones = [];
     const pageErrors = [];
 
     await provide(async (player, { path = '/', ...contextOptions } = {}) => {
       const storageState = player ? createStorageState(player) : undefined;
       const context = await browser.newContext({ storageState, ...contextOptions });
-      contexts.push(context);
-
       const phone = await context.newPage();
+      phones.push(phone);
       phone.on('pageerror', (error) => pageErrors.push(error.stack || error.message));
       await emulatePhone(phone);
       await phone.goto(path);
       return phone;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    for (const phone of phones) {
+      await phone.unrouteAll({ behavior: 'ignoreErrors' });
+      await phone.context().close();
+    }
     expect(pageErrors, 'uncaught errors in the app').toEqual([]);
   },
 });

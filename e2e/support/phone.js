@@ -6,9 +6,8 @@ const AUTH_STORAGE_KEY = 'auth';
 const SMALL_PHONE_MAX_HEIGHT = 667;
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
 const TALL_PHONE_INSETS = { top: 47, bottom: 34 };
-const OFFLINE_STATE = { offline: true, latency: 0, downloadThroughput: -1, uploadThroughput: -1 };
 
-const offlinePhones = new WeakSet();
+const devToolsSessionByPhone = new WeakMap();
 
 /** Returns the browser storage of an app in which `player` is signed in. */
 export function createStorageState({ token, ...profile }) {
@@ -28,12 +27,7 @@ export async function emulatePhone(phone) {
   await devToolsSession.send('Emulation.setSafeAreaInsetsOverride', {
     insets: isSmall ? SMALL_PHONE_INSETS : TALL_PHONE_INSETS,
   });
-  // A reload resets `navigator.onLine` to true, although requests still fail.
-  phone.on('domcontentloaded', async () => {
-    if (offlinePhones.has(phone)) {
-      await devToolsSession.send('Network.overrideNetworkState', OFFLINE_STATE);
-    }
-  });
+  devToolsSessionByPhone.set(phone, devToolsSession);
 }
 
 /** Cuts off HTTP and WebSockets. The app's own files still load, so `reload()` is a cold start. */
@@ -43,14 +37,22 @@ export async function goOffline(phone) {
   await phone.route(`${APP_URL}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
-  await phone.context().setOffline(true);
-  offlinePhones.add(phone);
+  await setOffline(phone, true);
 }
 
 export async function goOnline(phone) {
-  offlinePhones.delete(phone);
-  await phone.context().setOffline(false);
-  await phone.unroute(`${APP_URL}/**`);
+  await setOffline(phone, false);
+}
+
+async function setOffline(phone, isOffline) {
+  await phone.context().setOffline(isOffline);
+  // Without this, a reload resets `navigator.onLine` to true while requests still fail.
+  await devToolsSessionByPhone.get(phone).send('Network.overrideNetworkState', {
+    offline: isOffline,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: -1,
+  });
 }
 
 // Runs in the page. Chromium's offline mode leaves established sockets open.
