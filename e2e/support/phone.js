@@ -1,7 +1,7 @@
 // A phone is the only page of its own browser context.
 import { APP_URL } from './environment';
 
-const AUTH_STORAGE_KEY = 'auth';
+const AUTH_STORAGE_KEY = 'chalkup.auth';
 // An iPhone SE has a status bar only; taller iPhones have a cut-out and a home indicator.
 const SMALL_PHONE_MAX_HEIGHT = 667;
 const SMALL_PHONE_INSETS = { top: 20, bottom: 0 };
@@ -10,8 +10,8 @@ const TALL_PHONE_INSETS = { top: 47, bottom: 34 };
 const devToolsSessionByPhone = new WeakMap();
 
 /** Returns the browser storage of an app in which `player` is signed in. */
-export function createStorageState({ token, ...profile }) {
-  const value = JSON.stringify({ state: { token, profile }, version: 0 });
+export function createStorageState({ token, id }) {
+  const value = JSON.stringify({ state: { token, profileId: id }, version: 1 });
   return {
     cookies: [],
     origins: [{ origin: APP_URL, localStorage: [{ name: AUTH_STORAGE_KEY, value }] }],
