@@ -2006,6 +2006,8 @@ components:
         rank:
           type: integer
           nullable: true
+        special_events:
+          $ref: '#/components/schemas/SpecialEventCounts'
         trend:
           type: array
           items:
@@ -2026,6 +2028,7 @@ components:
       - played
       - promotion_target
       - rank
+      - special_events
       - trend
       - won
     Group:

@@ -5,6 +5,7 @@ import { openProfileSocket } from '../api/profileSocket';
 import { applyMatchSnapshot } from '../stores/matchStore';
 import { invalidateGroup } from './queries/groups';
 import { invalidateMatchLists } from './queries/matches';
+import { invalidateStats } from './queries/stats';
 import { useFrames } from './useFrames';
 import { useOnResume } from './useOnResume';
 
@@ -29,6 +30,7 @@ export function useLiveUpdates() {
   useFrames('subscribed', () => queryClient.invalidateQueries());
   useFrames('memberships_changed', () => queryClient.invalidateQueries());
   useFrames('group_changed', (change) => invalidateGroup(queryClient, change.group_id));
+  useFrames('stats_changed', (change) => invalidateStats(queryClient, change.group_id));
 
   useFrames('match', (match) => {
     applyMatchSnapshot(match);

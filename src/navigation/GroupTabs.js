@@ -9,6 +9,7 @@ import { useGroup } from '../hooks/queries/groups';
 import { CurrentGroupContext } from '../hooks/useCurrentGroup';
 import { MatchesScreen } from '../screens/groups/MatchesScreen';
 import { MembersScreen } from '../screens/groups/MembersScreen';
+import { LeaderboardScreen } from '../screens/stats/LeaderboardScreen';
 
 const Tab = createBottomTabNavigator();
 
@@ -26,6 +27,7 @@ export function GroupTabs({ navigation, route }) {
         tabBar={(props) => <GroupTabBar {...props} onNewMatch={openNewMatch} />}
       >
         <Tab.Screen name="Matches" component={MatchesScreen} />
+        <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
         <Tab.Screen name="Members" component={MembersScreen} />
       </Tab.Navigator>
     </CurrentGroupContext>

@@ -7,6 +7,9 @@ import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
 import { JoinGroupScreen } from '../screens/groups/JoinGroupScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { EventMatchesScreen } from '../screens/stats/EventMatchesScreen';
+import { PlayerStatsScreen } from '../screens/stats/PlayerStatsScreen';
+import { RecordsScreen } from '../screens/stats/RecordsScreen';
 
 const Stack = createNativeStackNavigator();
 
@@ -29,6 +32,10 @@ export function SignedInStack() {
       <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
       <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />
       <Stack.Screen name="Group" component={GroupTabs} />
+
+      <Stack.Screen name="PlayerStats" component={PlayerStatsScreen} />
+      <Stack.Screen name="EventMatches" component={EventMatchesScreen} />
+      <Stack.Screen name="Records" component={RecordsScreen} />
     </Stack.Navigator>
   );
 }

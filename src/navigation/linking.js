@@ -20,6 +20,8 @@ export const linking = {
       },
       NewMatch: 'groups/:groupId/new-match',
       Match: 'matches/:matchId',
+      Records: 'groups/:groupId/records',
+      PlayerStats: 'groups/:groupId/players/:profileId',
     },
   },
 };

@@ -6,6 +6,7 @@ const DEFAULT_PREFERENCES = {
   // 'system', 'light' or 'dark'.
   themeMode: 'system',
   lastMatchFormat: 'r3',
+  leaderboardSelectionByGroupId: {},
 };
 
 export const usePreferencesStore = create(

@@ -37,6 +37,7 @@ class FormatStatsSerializer(RecordSerializer):
     format = serializers.ChoiceField(MatchFormat.choices)
     division = serializers.ChoiceField(DIVISION_CHOICES)
     rank = serializers.IntegerField(allow_null=True)
+    special_events = SpecialEventCountsSerializer()
     trend = RecordSerializer(
         many=True, help_text="The last 20 results after each of the latest matches, oldest first."
     )

@@ -1,6 +1,7 @@
 """One player's statistics across every format of a group."""
 
 from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
@@ -43,6 +44,7 @@ class FormatStats:
     rank: int | None
     played: int
     won: int
+    special_events: dict[str, int]
     # The division window after each of the latest matches, oldest first.
     trend: list[Record]
     promotion_target: PromotionTarget | None
@@ -66,8 +68,11 @@ class PlayerStats:
 
 def get_player_stats(*, member: Membership, viewer_id: UUID) -> PlayerStats:
     player_id = member.profile_id
-    stat_lines = StatLine.objects.filter(group_id=member.group_id, profile_id=player_id)
-    stat_lines = stat_lines.order_by("-played", "format")
+    stat_lines = list(
+        StatLine.objects.filter(group_id=member.group_id, profile_id=player_id).order_by(
+            "-played", "format"
+        )
+    )
     matches = list_confirmed_matches(group_id=member.group_id, profile_ids=[player_id])
 
     results: list[bool] = []
@@ -86,10 +91,7 @@ def get_player_stats(*, member: Membership, viewer_id: UUID) -> PlayerStats:
         display_name=member.display_name,
         played=len(results),
         won=sum(results),
-        special_events={
-            event: sum(getattr(stat_line, event) for stat_line in stat_lines)
-            for event in SpecialEvent.values
-        },
+        special_events=_sum_special_events(stat_lines),
         current_streak=calculate_current_streak(results),
         best_streak=calculate_best_streak(results),
         head_to_head=None if viewer_id == player_id else Record.from_results(viewer_results),
@@ -108,6 +110,13 @@ def get_player_stats(*, member: Membership, viewer_id: UUID) -> PlayerStats:
 
 def list_standing_changes(match_id: UUID) -> list[StandingChange]:
     return list(StandingChange.objects.filter(match_id=match_id).order_by("profile_id"))
+
+
+def _sum_special_events(stat_lines: Collection[StatLine]) -> dict[str, int]:
+    return {
+        event: sum(getattr(stat_line, event) for stat_line in stat_lines)
+        for event in SpecialEvent.values
+    }
 
 
 def _describe_result(match: Match, player_id: UUID) -> RecentResult:
@@ -139,6 +148,7 @@ def _describe_format(stat_line: StatLine, results: list[bool]) -> FormatStats:
         rank=standing.rank if standing else None,
         played=stat_line.played,
         won=stat_line.won,
+        special_events=_sum_special_events([stat_line]),
         trend=[Record.from_results(get_window(results, count)) for count in match_counts],
         promotion_target=None if is_pro else calculate_promotion_target(results),
         losses_to_relegation=count_losses_to_relegation(results) if is_pro else None,

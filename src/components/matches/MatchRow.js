@@ -26,8 +26,8 @@ function listSpecialEvents(match) {
     .map((kind) => SPECIAL_EVENTS[kind]);
 }
 
-/** A match that has ended, as row `index` of `count` in a card. It opens the match. */
-export function MatchRow({ match: listedMatch, index, count }) {
+/** An ended match, as row `index` of `count` in a card. `note` ends its details. */
+export function MatchRow({ match: listedMatch, note, index, count }) {
   const navigation = useNavigation();
   const match = useDisplayedMatch(listedMatch);
   const [first, second] = getSidesFrom(match, match.winner_id);
@@ -38,7 +38,10 @@ export function MatchRow({ match: listedMatch, index, count }) {
   const details = [
     match.tournament_name || FORMATS[match.format].label,
     formatTimeAgo(match.ended_at ?? match.started_at),
-  ].join(' · ');
+    note,
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const label = [
     `${first.name} ${verb} ${second.name} ${score}`,
     details,

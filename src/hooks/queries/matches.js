@@ -3,6 +3,7 @@ import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tansta
 import { getGroupKey, GROUP_LIST_KEY } from './groups';
 import { CURSOR_PAGINATION } from './pagination';
 import { PERSISTED_QUERY } from './queryClient';
+import { invalidateStats } from './stats';
 import {
   getMatch,
   listLiveMatches,
@@ -74,6 +75,7 @@ function useMatchMutation(mutationFn, options) {
     onSuccess(match) {
       applyMatchSnapshot(match);
       invalidateMatchLists(queryClient, match.group_id);
+      invalidateStats(queryClient, match.group_id);
     },
     // A refusal usually means that this phone's copy of the match is behind.
     onError() {

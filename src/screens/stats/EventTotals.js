@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Figure } from '../../components/ui/Figure';
+import { Icon } from '../../components/ui/Icon';
+import { Fill } from '../../components/ui/Layout';
+import { EVENT_STATS } from '../../config/stats';
+import { spacing } from '../../styles/tokens';
+import { formatEventCount } from '../../utils/statsLabels';
+
+/** A tile for each special event, which opens the matches behind its total. */
+export function EventTotals({ groupId, stats }) {
+  const navigation = useNavigation();
+  const openMatches = (event) =>
+    navigation.navigate('EventMatches', { groupId, profileId: stats.profile_id, event });
+
+  return (
+    <View style={styles.grid}>
+      {Object.entries(EVENT_STATS).map(([event, { icon, color, label, pluralLabel }]) => {
+        const count = stats.special_events[event];
+        return (
+          <Card
+            key={event}
+            label={formatEventCount(event, count)}
+            onPress={() => openMatches(event)}
+            style={styles.tile}
+          >
+            <Icon name={icon} size={24} color={color} />
+            <Fill>
+              <Figure size={24}>{count}</Figure>
+              <AppText variant="caption" color="secondaryText">
+                {count === 1 ? label : pluralLabel}
+              </AppText>
+            </Fill>
+            <View style={styles.chevron}>
+              <Icon name="chevronRight" size={16} color="secondaryText" />
+            </View>
+          </Card>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  tile: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  chevron: { position: 'absolute', top: 14, right: spacing.sm },
+});

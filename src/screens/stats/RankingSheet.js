@@ -1,0 +1,76 @@
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../../components/ui/AppText';
+import { Button } from '../../components/ui/Button';
+import { Icon } from '../../components/ui/Icon';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { Column, Row } from '../../components/ui/Layout';
+import { RowText } from '../../components/ui/RowText';
+import { Sheet } from '../../components/ui/Sheet';
+import {
+  DIVISION_WINDOW_SIZE,
+  EVENT_STATS,
+  MIN_PRO_MATCH_COUNT,
+  PROMOTION_PERCENT,
+  RELEGATION_PERCENT,
+} from '../../config/stats';
+import { spacing } from '../../styles/tokens';
+
+const RULES = [
+  {
+    icon: 'success',
+    tone: 'success',
+    title: 'Only confirmed matches count',
+    text: 'Each format has its own table. P is played and W is won.',
+  },
+  {
+    icon: 'leaderboard',
+    tone: 'primary',
+    title: 'Win percentage comes first',
+    text: 'Then wins, then head to head. Players who are still level share a rank.',
+  },
+  {
+    icon: 'crown',
+    tone: 'highlight',
+    title: 'Turning Pro',
+    text: `Play ${MIN_PRO_MATCH_COUNT} matches and win ${PROMOTION_PERCENT}% or more of your last ${DIVISION_WINDOW_SIZE}.`,
+  },
+  {
+    icon: 'arrowDown',
+    tone: 'danger',
+    title: 'Staying Pro',
+    text: `You drop back to Amateur if that rate falls below ${RELEGATION_PERCENT}%.`,
+  },
+];
+
+export function RankingSheet({ onClose }) {
+  return (
+    <Sheet title="How ranking works" onClose={onClose}>
+      <Column gap="lg" style={styles.content}>
+        {RULES.map(({ icon, tone, title, text }) => (
+          <Row key={title}>
+            <IconCircle icon={icon} tone={tone} />
+            <RowText title={title} subtitle={text} numberOfLines={0} />
+          </Row>
+        ))}
+        <Row style={styles.legend}>
+          {Object.values(EVENT_STATS).map(({ icon, color, pluralLabel }) => (
+            <Row key={icon} gap="sm" style={styles.legendItem}>
+              <Icon name={icon} size={16} color={color} />
+              <AppText variant="caption" color="secondaryText">
+                {pluralLabel}
+              </AppText>
+            </Row>
+          ))}
+        </Row>
+      </Column>
+      <Button label="Got it" variant="secondary" onPress={onClose} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingVertical: spacing.sm },
+  legend: { flexWrap: 'wrap', columnGap: 0, rowGap: spacing.sm },
+  legendItem: { minWidth: '50%' },
+});

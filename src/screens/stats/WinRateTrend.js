@@ -1,0 +1,62 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FormatSelector } from './FormatSelector';
+import { THRESHOLDS, TrendChart } from './TrendChart';
+import { AppText } from '../../components/ui/AppText';
+import { Card } from '../../components/ui/Card';
+import { Figure } from '../../components/ui/Figure';
+import { Row } from '../../components/ui/Layout';
+import { RowText } from '../../components/ui/RowText';
+import { FORMAT_IDS, FORMATS } from '../../config/formats';
+import { DIVISION_WINDOW_SIZE } from '../../config/stats';
+import { useTheme } from '../../hooks/useTheme';
+import { spacing } from '../../styles/tokens';
+import { formatWinRate } from '../../utils/statsLabels';
+
+/** The win rate that decides the division, for one of `formats` at a time. */
+export function WinRateTrend({ formats }) {
+  const { colors } = useTheme();
+  const [selectedFormat, setSelectedFormat] = useState(null);
+  const findStats = (format) => formats.find((formatStats) => formatStats.format === format);
+  const { format, trend } = findStats(selectedFormat) ?? formats[0];
+  const latestWindow = trend.at(-1);
+
+  return (
+    <>
+      {formats.length > 1 && (
+        <FormatSelector
+          formats={FORMAT_IDS.filter(findStats)}
+          value={format}
+          onChange={setSelectedFormat}
+        />
+      )}
+      <Card>
+        <Row>
+          <RowText
+            title={`Won ${latestWindow.won} of the last ${latestWindow.played}`}
+            subtitle={`${FORMATS[format].label} · Divisions use the last ${DIVISION_WINDOW_SIZE}`}
+          />
+          <Figure size={32}>{formatWinRate(latestWindow)}</Figure>
+        </Row>
+        <TrendChart trend={trend} />
+        <Row style={styles.legend}>
+          {THRESHOLDS.map(({ label, tone }) => (
+            <Row key={tone} gap="sm">
+              <View style={[styles.swatch, { backgroundColor: colors[tone] }]} />
+              <AppText variant="caption" color="secondaryText" style={styles.legendLabel}>
+                {label}
+              </AppText>
+            </Row>
+          ))}
+        </Row>
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+  legendLabel: { flexShrink: 1 },
+  swatch: { width: 12, height: 2 },
+});
