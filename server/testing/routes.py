@@ -4,10 +4,11 @@ The access and input tests run against each row. Add a row with every such route
 `{placeholder}` to the `route_ids` fixture.
 """
 
+import json
 from dataclasses import dataclass, field
 from urllib.parse import urlsplit
 
-import pytest
+from django.db import transaction
 
 
 @dataclass(frozen=True)
@@ -18,13 +19,24 @@ class Route:
     # Whether a plain member who does not play in the match may call it.
     is_open_to_members: bool = False
 
+    def __str__(self):
+        return f"{self.method.upper()} {self.url}"
+
     @property
     def path(self):
         return urlsplit(self.url).path
 
     def send_request(self, client, ids, **body_overrides):
         body = {**fill_placeholders(self.body, ids), **body_overrides}
-        return getattr(client, self.method)(fill_placeholders(self.url, ids), body or None)
+        return self.send_text(client, ids, json.dumps(body) if body else "")
+
+    def send_text(self, client, ids, text):
+        """Send `text` as the body, then roll back, so that no request affects the next."""
+        url = fill_placeholders(self.url, ids)
+        with transaction.atomic():
+            response = client.generic(self.method, url, text, "application/json")
+            transaction.set_rollback(True)
+        return response
 
 
 def fill_placeholders(value, ids):
@@ -33,10 +45,6 @@ def fill_placeholders(value, ids):
     if isinstance(value, list):
         return [fill_placeholders(item, ids) for item in value]
     return value.format(**ids) if isinstance(value, str) else value
-
-
-def parametrize_routes(routes):
-    return pytest.mark.parametrize("route", routes, ids=lambda route: f"{route.method} {route.url}")
 
 
 GROUP_ROUTES = [

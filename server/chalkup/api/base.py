@@ -1,8 +1,10 @@
 from typing import Any, cast
 
+from django.db import DataError
 from django.db.models import Model, QuerySet
 from drf_spectacular.utils import inline_serializer
 from rest_framework import serializers
+from rest_framework.exceptions import NotFound, ParseError
 from rest_framework.pagination import CursorPagination
 from rest_framework.request import Request
 from rest_framework.throttling import BaseThrottle
@@ -31,6 +33,8 @@ class ApiView(APIView):
         super().initial(request, *args, **kwargs)
 
     def validate_body(self, serializer_class: type[Serializer]) -> dict[str, Any]:
+        if not isinstance(self.request.data, dict):
+            raise ParseError("The body is not a JSON object.")
         return _validate_data(serializer_class, self.request.data)
 
     def validate_query(self, serializer_class: type[Serializer]) -> dict[str, Any]:
@@ -42,8 +46,12 @@ class ApiView(APIView):
         """Return the page that `?cursor=` selects, and the URL of the next page."""
         paginator = CursorPagination()
         paginator.page_size = PAGE_SIZE
-        paginator.ordering = ordering
-        page = paginator.paginate_queryset(queryset, self.request) or []
+        # `id` keeps the order of equal values the same on every page.
+        paginator.ordering = (ordering, "id")
+        try:
+            page = paginator.paginate_queryset(queryset, self.request) or []
+        except (NotFound, DataError):
+            raise ParseError("The cursor is malformed or out of range.") from None
         return page, paginator.get_next_link()
 
 

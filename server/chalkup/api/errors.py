@@ -40,7 +40,7 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> JsonRespo
             return _build_domain_response(exception)
         case exceptions.ValidationError():
             return _build_validation_response(exception.detail)
-        case DjangoValidationError():
+        case exceptions.ParseError() | DjangoValidationError():
             return _build_validation_response([MALFORMED_REQUEST_MESSAGE])
         case exceptions.NotAuthenticated() | exceptions.AuthenticationFailed():
             response = _build_response(

@@ -1,5 +1,6 @@
 """The serializer base class, and fields for text as people type it."""
 
+import re
 import unicodedata
 from typing import Any
 
@@ -10,6 +11,10 @@ Serializer = serializers.Serializer[Any]
 CONTROL_CATEGORY = "Cc"
 # Unicode general categories that draw a glyph: letters, numbers, punctuation and symbols.
 VISIBLE_CATEGORY_PREFIXES = ("L", "N", "P", "S")
+# Embeddings, overrides and isolates, which would reorder the text that follows a name.
+BIDI_CONTROL_PATTERN = re.compile(r"[\u202a-\u202e\u2066-\u2069]")
+# Whitespace, and the Hangul fillers and blank Braille pattern, which are drawn as whitespace.
+WHITESPACE_PATTERN = re.compile(r"[\s\u115f\u1160\u2800\u3164\uffa0]+")
 
 
 class NameField(serializers.CharField):
@@ -28,7 +33,8 @@ class NameField(serializers.CharField):
         )
 
     def to_internal_value(self, data: Any) -> str:
-        name = unicodedata.normalize("NFC", " ".join(super().to_internal_value(data).split()))
+        text = BIDI_CONTROL_PATTERN.sub("", super().to_internal_value(data))
+        name = unicodedata.normalize("NFC", WHITESPACE_PATTERN.sub(" ", text).strip())
         categories = {unicodedata.category(character) for character in name}
         is_visible = any(category.startswith(VISIBLE_CATEGORY_PREFIXES) for category in categories)
         if CONTROL_CATEGORY in categories or not is_visible:
@@ -55,5 +61,8 @@ class CodeField(serializers.CharField):
         super().__init__(max_length=64, error_messages={"blank": "Enter the code."}, **kwargs)
 
     def to_internal_value(self, data: Any) -> str:
-        code = unicodedata.normalize("NFKC", super().to_internal_value(data))
+        text = super().to_internal_value(data)
+        # Validated before filtering, which would hide NUL characters and excess length.
+        self.run_validators(text)
+        code = unicodedata.normalize("NFKC", text)
         return "".join(character for character in code if character.isalnum()).upper()

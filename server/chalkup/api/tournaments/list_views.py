@@ -60,6 +60,7 @@ class TitleListView(BaseTournamentPageView):
     def get(self, request: Request, group_id: UUID, profile_id: UUID) -> Response:
         """List the group's tournaments that the member has won."""
         get_membership(group_id=group_id, profile_id=self.profile.id)
+        get_membership(group_id=group_id, profile_id=profile_id)
         return self.build_response(list_titles(group_id=group_id, profile_id=profile_id))
 
 
