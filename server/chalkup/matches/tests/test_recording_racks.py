@@ -1,3 +1,5 @@
+from uuid import uuid4
+
 import pytest
 from django.db import connection
 from django.test.utils import CaptureQueriesContext
@@ -60,6 +62,17 @@ def test_repeated_client_id_changes_nothing(live_match, player_a):
     first_response = post_rack(live_match, player_a, winner=player_a, client_id="first")
 
     second_response = post_rack(live_match, player_a, winner=player_a, client_id="first")
+
+    assert second_response.json() == first_response.json()
+
+
+def test_admins_repeated_client_id_does_not_name_them_on_a_fixture_match(
+    group, live_match, admin, player_a
+):
+    group.matches.update(tournament_fixture_id=uuid4())
+    first_response = post_rack(live_match, player_a, winner=player_a, client_id="first")
+
+    second_response = post_rack(live_match, admin, winner=player_a, client_id="first")
 
     assert second_response.json() == first_response.json()
 
