@@ -5,8 +5,13 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 
 env = environ.Env()
+
+for variable in ("SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "EMAIL_URL"):
+    if not env.str(variable).strip():
+        raise ImproperlyConfigured(f"The {variable} environment variable is empty.")
 
 BASE_DIR = Path(__file__).resolve().parent.parent
 
@@ -153,6 +158,8 @@ MEDIA_ROOT = env.str("MEDIA_ROOT", default=str(BASE_DIR / "media"))
 # Scope -> (request count, window). A whole pub shares one IP address, so those limits are high.
 RATE_LIMITS = {
     "sign_in_code_per_email": (5, timedelta(minutes=15)),
+    # With 5 attempts a code, this caps guessing at 100 of the 1,000,000 codes a day.
+    "sign_in_code_per_email_daily": (20, timedelta(days=1)),
     "sign_in_per_ip_address": (600, timedelta(minutes=15)),
     "join_per_profile": (10, timedelta(minutes=10)),
     "purchase_per_profile": (30, timedelta(minutes=10)),

@@ -59,6 +59,7 @@ class SendCodeView(SignInView):
     def post(self, request: Request) -> Response:
         email = self.validate_body(SendCodeSerializer)["email"]
         enforce_rate_limit(scope="sign_in_code_per_email", key=email)
+        enforce_rate_limit(scope="sign_in_code_per_email_daily", key=email)
         send_sign_in_code.delay(email)
         return Response(status=HTTPStatus.NO_CONTENT)
 

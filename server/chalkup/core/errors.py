@@ -1,5 +1,6 @@
 """Refusals that the API reports as `{"error": {"code", "message"}}`. Players read `message`."""
 
+import math
 from http import HTTPStatus
 
 
@@ -45,9 +46,7 @@ class RateLimitedError(DomainError):
     code = "rate_limited"
 
     def __init__(self, *, retry_after_seconds: int) -> None:
-        minute_count = retry_after_seconds // 60 + 1
-        duration = "a minute" if minute_count == 1 else f"{minute_count} minutes"
-        super().__init__(f"Too many tries. Try again in {duration}.")
+        super().__init__(f"Too many tries. Try again in {_format_delay(retry_after_seconds)}.")
         self.retry_after_seconds = retry_after_seconds
 
 
@@ -55,3 +54,10 @@ class ServiceUnavailableError(DomainError):
     status_code = HTTPStatus.SERVICE_UNAVAILABLE
     code = "service_unavailable"
     message = "Chalkup can’t do that right now. Try again in a moment."
+
+
+def _format_delay(seconds: int) -> str:
+    minute_count = math.ceil(seconds / 60)
+    if minute_count > 60:
+        return f"{math.ceil(minute_count / 60)} hours"
+    return "a minute" if minute_count == 1 else f"{minute_count} minutes"

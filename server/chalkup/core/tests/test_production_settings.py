@@ -1,0 +1,64 @@
+import runpy
+
+import pytest
+from django.core.exceptions import ImproperlyConfigured
+from django.utils.module_loading import import_string
+
+from testing.clients import create_client
+from testing.factories import ProfileFactory
+
+REQUIRED_VARIABLES = ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "EMAIL_URL"]
+
+
+@pytest.fixture
+def load_production_settings(settings):
+    return lambda: runpy.run_path(str(settings.BASE_DIR / "config" / "settings.py"))
+
+
+@pytest.mark.parametrize("variable", REQUIRED_VARIABLES)
+def test_missing_variable_is_named(load_production_settings, monkeypatch, variable):
+    monkeypatch.delenv(variable)
+
+    with pytest.raises(ImproperlyConfigured, match=variable):
+        load_production_settings()
+
+
+@pytest.mark.parametrize("variable", REQUIRED_VARIABLES)
+def test_empty_variable_is_named(load_production_settings, monkeypatch, variable):
+    monkeypatch.setenv(variable, "")
+
+    with pytest.raises(ImproperlyConfigured, match=variable):
+        load_production_settings()
+
+
+@pytest.mark.django_db
+def test_dev_provider_is_refused(load_production_settings, settings):
+    settings.IDENTITY_PROVIDERS = load_production_settings()["IDENTITY_PROVIDERS"]
+    body = {"provider": "dev", "id_token": "sam@example.com"}
+
+    error = create_client().post("/auth/social", body).json()["error"]
+
+    assert list(error["fields"]) == ["provider"]
+
+
+@pytest.mark.django_db
+def test_dev_store_is_refused(load_production_settings, settings):
+    settings.BILLING_STORES = load_production_settings()["BILLING_STORES"]
+    body = {"store": "dev", "purchase_token": "club"}
+
+    error = create_client(ProfileFactory()).post("/billing/purchases", body).json()["error"]
+
+    assert list(error["fields"]) == ["store"]
+
+
+def test_plain_http_is_redirected(load_production_settings, settings):
+    settings.SECURE_SSL_REDIRECT = load_production_settings()["SECURE_SSL_REDIRECT"]
+
+    assert create_client().get("/profile")["Location"] == "https://testserver/profile"
+
+
+def test_every_scheduled_name_is_a_registered_task(load_production_settings):
+    schedule = load_production_settings()["CELERY_BEAT_SCHEDULE"]
+    task_names = [entry["task"] for entry in schedule.values()]
+
+    assert [import_string(name).name for name in task_names] == task_names
