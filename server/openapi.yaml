@@ -2044,6 +2044,11 @@ components:
         owner_id:
           type: string
           format: uuid
+        admin_ids:
+          type: array
+          items:
+            type: string
+            format: uuid
         role:
           enum:
           - admin
@@ -2059,6 +2064,7 @@ components:
           type: integer
           description: The caller's unread notifications.
       required:
+      - admin_ids
       - id
       - join_code
       - match_count

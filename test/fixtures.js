@@ -18,6 +18,7 @@ export function buildGroup(overrides) {
     name: 'Thursday Pool',
     join_code: 'K7M4QX',
     owner_id: SAM.id,
+    admin_ids: [SAM.id],
     role: 'admin',
     member_count: 2,
     match_count: 0,

@@ -22,7 +22,7 @@ export function useMatchPrompts() {
     const group = groups.find(({ id }) => id === match.group_id);
     const prompt = isRefused(match.id)
       ? CONFLICT_PROMPT
-      : getMatchPrompt(match, { profileId, isAdmin: group?.role === 'admin' });
+      : getMatchPrompt(match, { group, profileId });
     return prompt ? [{ match, group, ...prompt }] : [];
   });
 }

@@ -7,6 +7,8 @@ import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
 import { JoinGroupScreen } from '../screens/groups/JoinGroupScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
+import { MatchScreen } from '../screens/matches/MatchScreen';
+import { NewMatchScreen } from '../screens/matches/NewMatchScreen';
 import { EventMatchesScreen } from '../screens/stats/EventMatchesScreen';
 import { PlayerStatsScreen } from '../screens/stats/PlayerStatsScreen';
 import { RecordsScreen } from '../screens/stats/RecordsScreen';
@@ -36,6 +38,8 @@ export function SignedInStack() {
       <Stack.Screen name="PlayerStats" component={PlayerStatsScreen} />
       <Stack.Screen name="EventMatches" component={EventMatchesScreen} />
       <Stack.Screen name="Records" component={RecordsScreen} />
+      <Stack.Screen name="NewMatch" component={NewMatchScreen} />
+      <Stack.Screen name="Match" component={MatchScreen} />
     </Stack.Navigator>
   );
 }

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 
 import { isParticipant } from '../utils/matchSides';
+import { replayOperations } from '../utils/rackReplay';
 
 const STORAGE_VERSION = 1;
 const CLOSED_STATES = ['confirmed', 'void', 'declined'];
@@ -77,6 +78,12 @@ export function commitMatchState(updateState) {
     // Applied again, because a snapshot can arrive during the write.
     useMatchStore.setState(updateState);
   });
+}
+
+/** Returns the racks on screen: the snapshot's, with the queue replayed over them. */
+export function getDisplayedRacks({ profileId, snapshots, queues }, matchId) {
+  const { operations } = queues[matchId] ?? EMPTY_QUEUE;
+  return replayOperations(snapshots[matchId], operations, profileId).racks;
 }
 
 export function withSnapshot(state, match) {

@@ -1,11 +1,13 @@
 /** The player's actions on a match's queue. `rackSender` delivers what they store. */
 import { randomUUID } from 'expo-crypto';
 
-import { commitMatchState, withQueue } from './matchStore';
+import { commitMatchState, getDisplayedRacks, withQueue } from './matchStore';
 import { listUncountedRacks } from '../utils/rackReplay';
 
 function updateQueue(matchId, getChanges) {
-  return commitMatchState((state) => withQueue(state, matchId, getChanges));
+  return commitMatchState((state) =>
+    withQueue(state, matchId, (queue) => getChanges(queue, state)),
+  );
 }
 
 function createRackOperation({ winnerId, kind, seq = null }) {
@@ -20,8 +22,11 @@ export function enqueueRack(matchId, rack) {
   return updateQueue(matchId, ({ operations }) => ({ operations: [...operations, operation] }));
 }
 
+/** A second call for the same rack changes nothing. */
 export function enqueueUndo(matchId, clientId) {
-  return updateQueue(matchId, ({ operations }) => {
+  return updateQueue(matchId, ({ operations }, state) => {
+    if (!getDisplayedRacks(state, matchId).some((rack) => rack.client_id === clientId)) return {};
+
     const isNeverSent = operations.some(
       (operation) =>
         operation.type === 'rack' && operation.clientId === clientId && !operation.isSent,

@@ -1,5 +1,6 @@
 import { getSidesFrom } from './matchSides';
 import { FORMATS } from '../config/formats';
+import { SPECIAL_EVENTS } from '../config/specialEvents';
 
 /** Returns, for example, "Race to 5" or "Winter Cup · Semi-final · Race to 5". */
 export function describeMatchContext(match) {
@@ -17,4 +18,11 @@ export function describeOwnScore(match, profileId) {
   if (match.winner_id)
     return `You ${isLeading ? 'beat' : 'lost to'} ${opponent.shortName} ${score}`;
   return `You ${isLeading ? 'lead' : 'trail'} ${opponent.shortName} ${score}`;
+}
+
+/** Returns the event's name, with the loser's if it counts against them. A normal rack has none. */
+export function describeSpecialEvent(match, { kind, winnerId }) {
+  const label = SPECIAL_EVENTS[kind]?.label;
+  const [, loser] = getSidesFrom(match, winnerId);
+  return kind === 'black_ball_loss' || kind === 'default' ? `${loser.shortName}’s ${label}` : label;
 }

@@ -3,7 +3,7 @@
  * null for a rack that is appended wherever the match stands, or `{type: 'undo', clientId, isSent}`.
  */
 
-export function isEditable(match) {
+function isEditable(match) {
   return (match.state === 'live' || match.state === 'awaiting_confirm') && !match.by_default;
 }
 

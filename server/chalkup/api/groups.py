@@ -26,6 +26,7 @@ class GroupSerializer(Serializer):
     name = serializers.CharField(source="group.name")
     join_code = serializers.CharField(source="group.join_code")
     owner_id = serializers.UUIDField(source="group.owner_id")
+    admin_ids = serializers.ListField(child=serializers.UUIDField())
     role = serializers.ChoiceField(Role.choices)
     member_count = serializers.IntegerField()
     match_count = serializers.IntegerField(help_text="Confirmed matches.")

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+
+import { Icon } from '../../../components/ui/Icon';
+import { SPECIAL_EVENTS } from '../../../config/specialEvents';
+import { useTheme } from '../../../hooks/useTheme';
+import { withOpacity } from '../../../styles/themes';
+import { radii } from '../../../styles/tokens';
+
+const FILL_ANIMATION = { duration: 220 };
+
+/** One pip for each rack of the race, filled for each of `racks` in the theme colour `color`. */
+export function RackPips({ racks, target, color }) {
+  return (
+    <View style={styles.pips}>
+      {Array.from({ length: target }, (_, index) => (
+        <Pip key={index} kind={racks[index]?.kind} color={color} />
+      ))}
+    </View>
+  );
+}
+
+function Pip({ kind, color }) {
+  const { colors } = useTheme();
+  const event = SPECIAL_EVENTS[kind];
+  const scale = kind ? 1 : 0;
+  const animatedStyle = useAnimatedStyle(() => ({
+    transform: [{ scale: withTiming(scale, FILL_ANIMATION) }],
+  }));
+  const backgroundColor = colors[kind === 'golden_break' ? 'highlight' : color];
+
+  return (
+    <View style={styles.pip}>
+      <View
+        style={[styles.circle, styles.ring, { borderColor: withOpacity(colors[color], 0.45) }]}
+      />
+      <Animated.View style={[styles.circle, { backgroundColor }, animatedStyle]}>
+        {event && <Icon name={event.icon} size={15} color="primaryForeground" />}
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pips: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: 7 },
+  pip: { flex: 1, maxWidth: 26, aspectRatio: 1 },
+  circle: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+  },
+  ring: { borderWidth: 2 },
+});
