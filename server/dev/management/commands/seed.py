@@ -12,12 +12,13 @@ from dev.seed.groups import create_riverside_club, create_thursday_pool
 from dev.seed.open_matches import create_open_matches
 from dev.seed.players import create_players, get_email
 from dev.seed.timeline import open_timeline
+from dev.seed.tournaments import create_tournaments
 
 UNREAD_NOTIFICATION_MAX_AGE = timedelta(hours=2)
 
 
 class Command(BaseCommand):
-    help = "Create the sample players, groups and matches, unless they exist."
+    help = "Create the sample players, groups, matches and tournaments, unless they exist."
 
     def handle(self, *args: Any, **options: Any) -> None:
         # Dan has no test login, so only the seed creates his profile.
@@ -31,8 +32,11 @@ class Command(BaseCommand):
                 timeline.move_before_present(timedelta(weeks=16))
                 create_players()
                 thursday_pool = create_thursday_pool(timeline)
-                create_riverside_club(timeline)
+                riverside_club = create_riverside_club(timeline)
                 create_open_matches(timeline, thursday_pool)
+                create_tournaments(
+                    timeline, thursday_pool=thursday_pool, riverside_club=riverside_club
+                )
 
             read_before = timezone.now() - UNREAD_NOTIFICATION_MAX_AGE
             Notification.objects.filter(created_at__lt=read_before).update(read=True)
