@@ -9,12 +9,8 @@ def get_tournament(tournament, viewer=None):
     return client.get(f"/tournaments/{tournament.id}").json()
 
 
-def post_action(tournament, action, profile, **body):
-    return create_client(profile).post(f"/tournaments/{tournament.id}/{action}", body)
-
-
-def post_match_action(match, action, profile, **body):
-    return create_client(profile).post(f"/matches/{match.id}/{action}", body)
+def post_tournament_action(tournament, caller, action, **body):
+    return create_client(caller).post(f"/tournaments/{tournament.id}/{action}", body)
 
 
 def get_fixture(tournament, bracket, round_number=1, fixture_index=0):

@@ -1,9 +1,10 @@
+
 from chalkup.tournaments.tests.helpers import (
     get_entrant,
     get_message,
     get_tournament,
     list_notified_ids,
-    post_action,
+    post_tournament_action,
     update_membership,
     update_profile,
 )
@@ -12,23 +13,23 @@ from testing.tournaments import add_entrants, invite_entrants
 
 
 def test_accepting_counts_the_entrant(lobby, entrants):
-    tournament = post_action(lobby, "accept", entrants[0]).json()
+    tournament = post_tournament_action(lobby, entrants[0], "accept").json()
 
     assert (tournament["entrant_count"], tournament["pending_count"]) == (1, 3)
 
 
 def test_accepted_invitation_can_be_declined_before_start(lobby, entrants):
-    post_action(lobby, "accept", entrants[0])
+    post_tournament_action(lobby, entrants[0], "accept")
 
-    tournament = post_action(lobby, "decline", entrants[0]).json()
+    tournament = post_tournament_action(lobby, entrants[0], "decline").json()
 
     assert tournament["viewer"]["invitation_state"] == "declined"
 
 
 def test_declined_invitation_can_be_accepted_before_start(lobby, entrants):
-    post_action(lobby, "decline", entrants[0])
+    post_tournament_action(lobby, entrants[0], "decline")
 
-    tournament = post_action(lobby, "accept", entrants[0]).json()
+    tournament = post_tournament_action(lobby, entrants[0], "accept").json()
 
     assert tournament["viewer"]["invitation_state"] == "accepted"
 
@@ -37,16 +38,16 @@ def test_declined_invitation_cannot_be_accepted_once_the_tournament_is_full(grou
     update_profile(admin, plan="player")
     *entrants, replacement = add_entrants(group, 17)
     tournament = invite_entrants(group, entrants)
-    post_action(tournament, "decline", entrants[0])
-    post_action(tournament, "invitations", admin, entrant_ids=[replacement.id])
+    post_tournament_action(tournament, entrants[0], "decline")
+    post_tournament_action(tournament, admin, "invitations", entrant_ids=[replacement.id])
 
-    response = post_action(tournament, "accept", entrants[0])
+    response = post_tournament_action(tournament, entrants[0], "accept")
 
     assert get_message(response) == "This tournament is now full."
 
 
 def test_declining_after_start_is_refused(knockout, entrants):
-    response = post_action(knockout, "decline", entrants[0])
+    response = post_tournament_action(knockout, entrants[0], "decline")
 
     assert get_error(response) == (409, "invalid_tournament_state")
 
@@ -54,37 +55,43 @@ def test_declining_after_start_is_refused(knockout, entrants):
 def test_accepting_needs_the_format(lobby, entrants):
     update_membership(entrants[0], allowed_formats=["r5"])
 
-    assert get_error(post_action(lobby, "accept", entrants[0])) == (403, "format_not_allowed")
+    assert get_error(post_tournament_action(lobby, entrants[0], "accept")) == (
+        403,
+        "format_not_allowed",
+    )
 
 
 def test_free_player_with_an_unused_match_can_accept(lobby, entrants):
     update_profile(entrants[0], plan="free", free_matches_used=2)
 
-    assert post_action(lobby, "accept", entrants[0]).status_code == 200
+    assert post_tournament_action(lobby, entrants[0], "accept").status_code == 200
 
 
 def test_free_player_with_no_match_left_cannot_accept(lobby, entrants):
     update_profile(entrants[0], plan="free", free_matches_used=3)
 
-    assert get_error(post_action(lobby, "accept", entrants[0])) == (403, "subscription_required")
+    assert get_error(post_tournament_action(lobby, entrants[0], "accept")) == (
+        403,
+        "subscription_required",
+    )
 
 
 def test_admin_invites_more_members(lobby, admin, player_a):
-    post_action(lobby, "invitations", admin, entrant_ids=[player_a.id])
+    post_tournament_action(lobby, admin, "invitations", entrant_ids=[player_a.id])
 
     assert get_tournament(lobby)["entrants"][-1]["profile_id"] == str(player_a.id)
 
 
 def test_inviting_again_renews_a_declined_invitation(lobby, admin, entrants):
-    post_action(lobby, "decline", entrants[0])
+    post_tournament_action(lobby, entrants[0], "decline")
 
-    post_action(lobby, "invitations", admin, entrant_ids=[entrants[0].id])
+    post_tournament_action(lobby, admin, "invitations", entrant_ids=[entrants[0].id])
 
     assert get_entrant(lobby, entrants[0])["invitation_state"] == "pending"
 
 
 def test_inviting_again_sends_nothing_for_an_open_invitation(lobby, admin, entrants):
-    post_action(lobby, "invitations", admin, entrant_ids=[entrants[0].id])
+    post_tournament_action(lobby, admin, "invitations", entrant_ids=[entrants[0].id])
 
     assert list_notified_ids(entrants[0], "tournament_invitation") == [lobby.id]
 
@@ -93,18 +100,21 @@ def test_further_invitations_count_toward_the_maximum(lobby, group, admin):
     update_profile(admin, plan="player")
     entrant_ids = [entrant.id for entrant in add_entrants(group, 13)]
 
-    response = post_action(lobby, "invitations", admin, entrant_ids=entrant_ids)
+    response = post_tournament_action(lobby, admin, "invitations", entrant_ids=entrant_ids)
 
     assert get_error(response) == (403, "subscription_required")
 
 
 def test_inviting_after_start_is_refused(knockout, admin, player_a):
-    response = post_action(knockout, "invitations", admin, entrant_ids=[player_a.id])
+    response = post_tournament_action(knockout, admin, "invitations", entrant_ids=[player_a.id])
 
     assert get_error(response) == (409, "invalid_tournament_state")
 
 
 def test_invitee_removed_by_an_admin_cannot_accept(lobby, admin, entrants):
-    post_action(lobby, "withdrawals", admin, profile_id=entrants[0].id)
+    post_tournament_action(lobby, admin, "withdrawals", profile_id=entrants[0].id)
 
-    assert get_error(post_action(lobby, "accept", entrants[0])) == (403, "invitation_required")
+    assert get_error(post_tournament_action(lobby, entrants[0], "accept")) == (
+        403,
+        "invitation_required",
+    )

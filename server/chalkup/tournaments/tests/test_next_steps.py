@@ -1,9 +1,9 @@
 from chalkup.tournaments.tests.helpers import (
     get_slot_labels,
     get_tournament,
-    post_action,
-    post_match_action,
+    post_tournament_action,
 )
+from testing.api import post_action
 from testing.clients import create_client
 from testing.tournaments import (
     decide_all_fixtures,
@@ -30,7 +30,7 @@ def test_invitee_is_asked_to_answer(lobby, entrants):
 
 
 def test_accepted_entrant_waits_for_start(lobby, entrants):
-    post_action(lobby, "accept", entrants[0])
+    post_tournament_action(lobby, entrants[0], "accept")
 
     assert get_step(lobby, entrants[0])["kind"] == "wait_for_start"
 
@@ -43,7 +43,7 @@ def test_ready_fixture_names_the_opponent(knockout, entrants):
 
 def test_live_group_match_comes_before_an_earlier_round(group_champ, group_entrants):
     match = get_pending_match(group_champ, group_entrants[0], group_entrants[3])
-    post_match_action(match, "accept", group_entrants[3])
+    post_action(match, group_entrants[3], "accept")
 
     step = get_step(group_champ, group_entrants[3])
 
@@ -53,7 +53,7 @@ def test_live_group_match_comes_before_an_earlier_round(group_champ, group_entra
 def test_only_the_player_who_has_not_confirmed_is_asked_to(knockout, entrants):
     match = finish_fixture(knockout, entrants[0], entrants[3])
 
-    post_match_action(match, "confirm", entrants[0])
+    post_action(match, entrants[0], "confirm")
 
     assert get_step(knockout, entrants[0])["kind"] == "wait_for_confirmation"
     assert get_step(knockout, entrants[3])["kind"] == "confirm"
@@ -62,7 +62,7 @@ def test_only_the_player_who_has_not_confirmed_is_asked_to(knockout, entrants):
 def test_disputed_result_waits_for_an_admin(knockout, entrants):
     match = finish_fixture(knockout, entrants[0], entrants[3])
 
-    post_match_action(match, "dispute", entrants[3])
+    post_action(match, entrants[3], "dispute")
 
     assert get_step(knockout, entrants[0])["kind"] == "disputed"
 
@@ -98,7 +98,7 @@ def test_eliminated_player_sees_their_final_rank(knockout, entrants):
 
 
 def test_withdrawn_player_is_told_so(double_life, entrants):
-    post_action(double_life, "withdrawals", entrants[0], profile_id=entrants[0].id)
+    post_tournament_action(double_life, entrants[0], "withdrawals", profile_id=entrants[0].id)
 
     assert get_step(double_life, entrants[0])["kind"] == "withdrawn"
 

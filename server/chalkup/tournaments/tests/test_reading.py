@@ -1,4 +1,5 @@
 import json
+from unittest import mock
 
 import pytest
 from django.db import connection
@@ -9,7 +10,7 @@ from chalkup.api.tournaments.serializers import (
     TournamentPromptSerializer,
     TournamentSerializer,
 )
-from chalkup.tournaments.tests.helpers import get_tournament, post_action
+from chalkup.tournaments.tests.helpers import get_tournament, post_tournament_action
 from testing.clients import create_client
 from testing.tournaments import (
     add_entrants,
@@ -39,7 +40,7 @@ def list_ids(profile, url):
 
 
 def test_list_separates_active_from_ended_tournaments(group, admin, lobby, knockout):
-    post_action(lobby, "cancel", admin)
+    post_tournament_action(lobby, admin, "cancel")
     url = f"/groups/{group.id}/tournaments"
 
     assert list_ids(admin, f"{url}?is_active=true") == [str(knockout.id)]
@@ -64,6 +65,17 @@ def test_titles_are_the_tournaments_that_a_member_won(group, admin, knockout, en
     ]
 
     assert title_ids == [[str(knockout.id)], []]
+
+
+def test_advancement_tells_the_group_that_the_tournament_changed(knockout, group, entrants):
+    with mock.patch("chalkup.tournaments.publishing.publish_frame") as publish_frame:
+        decide_fixture(knockout, entrants[0], entrants[3])
+
+    publish_frame.assert_called_once_with(
+        topics=[f"group.{group.id}"],
+        frame_type="tournament_changed",
+        data={"group_id": group.id, "tournament_id": knockout.id},
+    )
 
 
 def test_tournament_matches_its_schema(group_champ, group_entrants):

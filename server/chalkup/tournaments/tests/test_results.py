@@ -11,11 +11,11 @@ from chalkup.tournaments.tests.helpers import (
     get_state,
     get_tournament,
     list_notified_ids,
-    post_match_action,
     update_membership,
     update_profile,
 )
 from chalkup.workflows.tasks import confirm_overdue_matches
+from testing.api import post_action
 from testing.clients import get_error
 from testing.matches import finish_and_confirm_match
 from testing.tournaments import (
@@ -31,7 +31,7 @@ from testing.tournaments import (
 
 def test_result_confirmed_by_both_players_advances_the_winner(knockout, entrants):
     match = get_pending_match(knockout, entrants[0], entrants[3])
-    post_match_action(match, "accept", entrants[0])
+    post_action(match, entrants[0], "accept")
 
     finish_and_confirm_match(match, winner=entrants[3])
 
@@ -41,7 +41,7 @@ def test_result_confirmed_by_both_players_advances_the_winner(knockout, entrants
 def test_unconfirmed_result_advances_nobody(knockout, entrants):
     match = finish_fixture(knockout, entrants[0], entrants[3])
 
-    post_match_action(match, "confirm", entrants[0])
+    post_action(match, entrants[0], "confirm")
 
     assert get_fixture(knockout, "final")["slot_a"]["state"] == "pending"
 
@@ -58,7 +58,7 @@ def test_automatic_confirmation_advances_the_winner(knockout, entrants):
 def test_admin_confirms_for_both_players(knockout, admin, entrants):
     match = finish_fixture(knockout, entrants[0], entrants[3])
 
-    body = post_match_action(match, "admin-confirm", admin).json()
+    body = post_action(match, admin, "admin-confirm").json()
 
     assert (body["state"], body["admin_action"]) == ("confirmed", "confirmed")
 
@@ -66,19 +66,19 @@ def test_admin_confirms_for_both_players(knockout, admin, entrants):
 def test_repeated_admin_confirmation_succeeds(knockout, admin, entrants):
     match = decide_fixture(knockout, entrants[0], entrants[3])
 
-    assert post_match_action(match, "admin-confirm", admin).status_code == 200
+    assert post_action(match, admin, "admin-confirm").status_code == 200
 
 
 def test_admin_cannot_confirm_an_older_score(knockout, admin, entrants):
     match = finish_fixture(knockout, entrants[0], entrants[3])
 
-    response = post_match_action(match, "admin-confirm", admin, score_revision=0)
+    response = post_action(match, admin, "admin-confirm", score_revision=0)
 
     assert get_error(response) == (409, "stale_score_revision")
 
 
 def test_admin_cannot_confirm_a_match_outside_a_tournament(finished_match, admin):
-    response = post_match_action(finished_match, "admin-confirm", admin)
+    response = post_action(finished_match, admin, "admin-confirm")
 
     assert get_error(response) == (409, "invalid_match_state")
 
@@ -87,14 +87,14 @@ def test_running_tournament_shows_no_paywall(knockout, entrants):
     update_profile(entrants[0], plan="free", free_matches_used=3)
     match = get_pending_match(knockout, entrants[0], entrants[3])
 
-    assert post_match_action(match, "accept", entrants[0]).json()["state"] == "live"
+    assert post_action(match, entrants[0], "accept").json()["state"] == "live"
 
 
 def test_running_tournament_ignores_a_lost_format(knockout, entrants):
     update_membership(entrants[0], allowed_formats=[])
     match = get_pending_match(knockout, entrants[0], entrants[3])
 
-    assert post_match_action(match, "accept", entrants[0]).json()["state"] == "live"
+    assert post_action(match, entrants[0], "accept").json()["state"] == "live"
 
 
 def test_players_are_notified_when_their_next_fixture_is_ready(knockout, entrants):

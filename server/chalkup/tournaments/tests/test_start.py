@@ -4,7 +4,7 @@ from chalkup.tournaments.tests.helpers import (
     get_slot_labels,
     get_tournament,
     list_notified_ids,
-    post_action,
+    post_tournament_action,
     update_membership,
     update_profile,
 )
@@ -27,7 +27,7 @@ def list_seeded_names(tournament):
 def test_five_entrants_get_an_eight_slot_bracket_with_three_byes(group, admin):
     tournament = create_accepted_tournament(group, add_entrants(group, 5))
 
-    fixtures = post_action(tournament, "start", admin).json()["fixtures"]
+    fixtures = post_tournament_action(tournament, admin, "start").json()["fixtures"]
 
     assert [(*get_slot_labels(fixture), fixture["decision"]) for fixture in fixtures] == [
         ("Seed 1", "Bye", "bye"),
@@ -60,13 +60,13 @@ def test_fixtures_link_to_where_their_players_go(double_life):
 
 
 def test_start_below_the_minimum_is_refused(lobby, admin):
-    response = post_action(lobby, "start", admin)
+    response = post_tournament_action(lobby, admin, "start")
 
     assert get_error(response) == (409, "entrant_count_below_minimum")
 
 
 def test_lobby_states_why_start_is_blocked(lobby, entrants):
-    tournament = post_action(lobby, "accept", entrants[0]).json()
+    tournament = post_tournament_action(lobby, entrants[0], "accept").json()
 
     assert tournament["start_blocker"] == {
         "code": "entrant_count_below_minimum",
@@ -76,9 +76,9 @@ def test_lobby_states_why_start_is_blocked(lobby, entrants):
 
 def test_start_closes_pending_invitations(group, admin, entrants, player_a):
     tournament = create_accepted_tournament(group, entrants)
-    post_action(tournament, "invitations", admin, entrant_ids=[player_a.id])
+    post_tournament_action(tournament, admin, "invitations", entrant_ids=[player_a.id])
 
-    post_action(tournament, "start", admin)
+    post_tournament_action(tournament, admin, "start")
 
     entrant = get_entrant(tournament, player_a)
     assert (entrant["invitation_state"], entrant["is_closed"]) == ("declined", True)
@@ -88,7 +88,7 @@ def test_start_drops_an_entrant_who_lost_the_format(group, admin, entrants, play
     tournament = create_accepted_tournament(group, [player_a, *entrants])
     update_membership(player_a, allowed_formats=["r5"])
 
-    post_action(tournament, "start", admin)
+    post_tournament_action(tournament, admin, "start")
 
     assert get_entrant(tournament, player_a)["seed"] is None
 
@@ -97,7 +97,7 @@ def test_former_member_does_not_count_toward_the_minimum(group, admin, entrants)
     tournament = create_accepted_tournament(group, entrants)
     remove_member(group_id=group.id, profile=admin, member_id=entrants[0].id)
 
-    response = post_action(tournament, "start", admin)
+    response = post_tournament_action(tournament, admin, "start")
 
     assert get_error(response) == (409, "entrant_count_below_minimum")
 
@@ -106,13 +106,16 @@ def test_lapsed_plan_blocks_a_start_above_sixteen(group, admin):
     tournament = create_accepted_tournament(group, add_entrants(group, 17))
     update_profile(admin, plan="free")
 
-    assert get_error(post_action(tournament, "start", admin)) == (403, "subscription_required")
+    assert get_error(post_tournament_action(tournament, admin, "start")) == (
+        403,
+        "subscription_required",
+    )
 
 
 def test_second_start_changes_nothing(knockout, admin):
     expected = get_tournament(knockout)
 
-    assert post_action(knockout, "start", admin).json() == expected
+    assert post_tournament_action(knockout, admin, "start").json() == expected
 
 
 def test_random_seeding_does_not_follow_the_order_picked(group):

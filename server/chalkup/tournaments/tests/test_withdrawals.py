@@ -3,10 +3,10 @@ from chalkup.tournaments.tests.helpers import (
     get_fixture,
     get_state,
     get_tournament,
-    post_action,
-    post_match_action,
+    post_tournament_action,
 )
 from chalkup.workflows.member_removal import remove_member
+from testing.api import post_action
 from testing.clients import get_error
 from testing.tournaments import (
     decide_all_fixtures,
@@ -19,7 +19,9 @@ from testing.tournaments import (
 
 
 def withdraw(tournament, entrant, caller=None):
-    return post_action(tournament, "withdrawals", caller or entrant, profile_id=entrant.id)
+    return post_tournament_action(
+        tournament, caller or entrant, "withdrawals", profile_id=entrant.id
+    )
 
 
 def test_withdrawal_is_a_walkover_without_a_match(knockout, entrants):
@@ -78,7 +80,7 @@ def test_match_of_a_withdrawn_entrant_cannot_be_reopened(knockout, admin, entran
     match = decide_fixture(knockout, entrants[0], entrants[3])
     withdraw(knockout, entrants[0])
 
-    assert get_error(post_match_action(match, "reopen", admin)) == (409, "invalid_match_state")
+    assert get_error(post_action(match, admin, "reopen")) == (409, "invalid_match_state")
 
 
 def test_tournament_whose_final_yields_a_bye_is_cancelled(knockout, group, admin, entrants):
@@ -86,7 +88,7 @@ def test_tournament_whose_final_yields_a_bye_is_cancelled(knockout, group, admin
     for finalist in entrants[:2]:
         remove_member(group_id=group.id, profile=admin, member_id=finalist.id)
 
-    post_match_action(final, "void", admin)
+    post_action(final, admin, "void")
 
     assert get_state(knockout) == "cancelled"
 
@@ -113,16 +115,16 @@ def test_cancelling_voids_unfinished_matches_and_keeps_confirmed_ones(knockout, 
     confirmed_match = decide_fixture(knockout, entrants[0], entrants[3])
     pending_match = get_pending_match(knockout, entrants[1], entrants[2])
 
-    post_action(knockout, "cancel", admin)
+    post_tournament_action(knockout, admin, "cancel")
 
     assert (get_state(confirmed_match), get_state(pending_match)) == ("confirmed", "void")
 
 
 def test_void_after_cancelling_creates_no_match(knockout, admin, entrants):
     match = decide_fixture(knockout, entrants[0], entrants[3])
-    post_action(knockout, "cancel", admin)
+    post_tournament_action(knockout, admin, "cancel")
 
-    post_match_action(match, "void", admin)
+    post_action(match, admin, "void")
 
     assert (get_state(match), get_state(knockout)) == ("void", "cancelled")
     assert not list_pending_matches(knockout).exists()
@@ -130,12 +132,15 @@ def test_void_after_cancelling_creates_no_match(knockout, admin, entrants):
 
 def test_reopen_after_cancelling_is_refused(knockout, admin, entrants):
     match = decide_fixture(knockout, entrants[0], entrants[3])
-    post_action(knockout, "cancel", admin)
+    post_tournament_action(knockout, admin, "cancel")
 
-    assert get_error(post_match_action(match, "reopen", admin)) == (409, "invalid_match_state")
+    assert get_error(post_action(match, admin, "reopen")) == (409, "invalid_match_state")
 
 
 def test_cancelled_tournament_cannot_start(lobby, admin):
-    post_action(lobby, "cancel", admin)
+    post_tournament_action(lobby, admin, "cancel")
 
-    assert get_error(post_action(lobby, "start", admin)) == (409, "invalid_tournament_state")
+    assert get_error(post_tournament_action(lobby, admin, "start")) == (
+        409,
+        "invalid_tournament_state",
+    )
