@@ -1,4 +1,3 @@
-
 from chalkup.tournaments.tests.helpers import (
     get_entrant,
     get_message,
