@@ -8,6 +8,9 @@ const BACKGROUND_COLOR = '#0A0F16';
 // Absolute, because the dev entry reuses this configuration from another project root.
 const getAssetPath = (fileName) => path.join(__dirname, 'assets', fileName);
 
+// Google returns to the iOS app through a URL scheme that is the client id in reverse.
+const iosUrlScheme = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID?.split('.').reverse().join('.');
+
 module.exports = {
   name: 'Chalkup',
   slug: 'chalkup',
@@ -20,6 +23,7 @@ module.exports = {
   icon: getAssetPath('icon.png'),
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -32,6 +36,8 @@ module.exports = {
     },
   },
   plugins: [
+    'expo-apple-authentication',
+    ...(iosUrlScheme ? [['@react-native-google-signin/google-signin', { iosUrlScheme }]] : []),
     'expo-font',
     [
       'expo-splash-screen',

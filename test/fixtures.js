@@ -8,6 +8,8 @@ export function buildProfile(overrides) {
     email: 'sam@example.com',
     plan: 'player',
     free_matches_used: 0,
+    free_matches_left: null,
+    subscription: null,
     ...overrides,
   };
 }

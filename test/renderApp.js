@@ -2,6 +2,7 @@ import { act, render } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { Linking } from 'react-native';
 
+import { buildBilling } from './billing';
 import { FakeSocket } from './FakeSocket';
 import { buildGroup, buildProfile } from './fixtures';
 import { configureApiClient, httpClient } from '../src/api/client';
@@ -47,7 +48,10 @@ export async function renderApp({ path = '', profileId = 'sam', services } = {})
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`chalkup://${path}`);
 
   render(
-    <AppProviders queryClient={createQueryClient()} services={{ signInProviders: [], ...services }}>
+    <AppProviders
+      queryClient={createQueryClient()}
+      services={{ billing: buildBilling(), signInProviders: [], ...services }}
+    >
       <RootNavigator />
     </AppProviders>,
   );

@@ -14,6 +14,11 @@ export class ApiError extends Error {
     this.status = response?.status ?? null;
     this.code = error?.code ?? (response ? 'server_error' : 'network_error');
     this.fields = error?.fields ?? {};
+    this.reason = error?.reason;
+  }
+
+  get isSubscriptionRequired() {
+    return this.code === 'subscription_required';
   }
 
   get isRetryable() {

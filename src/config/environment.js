@@ -8,3 +8,9 @@ export const LEGAL_LINKS = [
   { label: 'Terms of use', url: process.env.EXPO_PUBLIC_TERMS_URL },
   { label: 'Privacy policy', url: process.env.EXPO_PUBLIC_PRIVACY_URL },
 ].filter(({ url }) => url);
+
+/** The OAuth client ids of Google sign-in. Android needs only the web one; iOS needs both. */
+export const GOOGLE_CLIENT_IDS = {
+  webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
+  iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
+};

@@ -1,11 +1,15 @@
 import { useForm } from 'react-hook-form';
 
+import { useFrames } from './useFrames';
+
 /**
  * Connects a form to `mutation`, which receives the form's values. A refusal appears beside the
  * field that it names, or else beside the last field. The mutation sets `meta: INLINE_ERRORS`.
  */
 export function useServerForm({ defaultValues, mutation, onSuccess }) {
   const form = useForm({ defaultValues });
+
+  useFrames('profile_changed', () => mutation.error?.isSubscriptionRequired && form.clearErrors());
 
   function showError(error) {
     const fieldNames = Object.keys(defaultValues);

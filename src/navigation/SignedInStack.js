@@ -3,6 +3,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { GroupTabs } from './GroupTabs';
 import { useProfile } from '../hooks/queries/profile';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { usePaywall } from '../hooks/usePaywall';
+import { usePlanUpdates } from '../hooks/usePlanUpdates';
+import { SubscriptionScreen } from '../screens/account/subscription/SubscriptionScreen';
 import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
 import { JoinGroupScreen } from '../screens/groups/JoinGroupScreen';
@@ -18,6 +21,8 @@ const Stack = createNativeStackNavigator();
 export function SignedInStack() {
   const needsDisplayName = useProfile().data?.display_name === '';
   useLiveUpdates();
+  usePlanUpdates();
+  usePaywall();
 
   if (needsDisplayName) {
     return (
@@ -30,6 +35,7 @@ export function SignedInStack() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Home" component={HomeScreen} />
+      <Stack.Screen name="Subscription" component={SubscriptionScreen} />
 
       <Stack.Screen name="CreateGroup" component={CreateGroupScreen} />
       <Stack.Screen name="JoinGroup" component={JoinGroupScreen} />

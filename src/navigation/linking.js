@@ -7,6 +7,7 @@ export const linking = {
     initialRouteName: 'Home',
     screens: {
       Home: '',
+      Subscription: 'subscription',
       CreateGroup: 'create-group',
       JoinGroup: 'join/:code?',
       Group: {

@@ -25,6 +25,8 @@ export function createQueryClient() {
   return new QueryClient({
     mutationCache: new MutationCache({
       onError(error, variables, context, mutation) {
+        // `usePaywall` answers this refusal.
+        if (error.isSubscriptionRequired) return;
         if (!mutation.meta?.isErrorShownInline && error.status !== 401) showErrorToast(error);
       },
     }),

@@ -1,4 +1,5 @@
 import { LeaderboardTable } from './LeaderboardTable';
+import { ExportButton } from '../../components/account/ExportButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
@@ -13,7 +14,14 @@ export function LeaderboardScreen({ navigation }) {
   return (
     <Screen
       title="Leaderboard"
-      actions={<IconButton icon="medal" label="Records" onPress={openRecords} />}
+      actions={
+        <>
+          <IconButton icon="medal" label="Records" onPress={openRecords} />
+          {selection && group.role === 'admin' && (
+            <ExportButton groupId={group.id} format={selection.format} />
+          )}
+        </>
+      }
     >
       {selection ? (
         <LeaderboardTable groupId={group.id} selection={selection} onOpenRecords={openRecords} />

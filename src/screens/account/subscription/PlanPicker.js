@@ -1,0 +1,81 @@
+import { formatPeriod } from './planText';
+import { AppText } from '../../../components/ui/AppText';
+import { Card } from '../../../components/ui/Card';
+import { Figure } from '../../../components/ui/Figure';
+import { Icon } from '../../../components/ui/Icon';
+import { Column, Fill, Row } from '../../../components/ui/Layout';
+import { PLAN_NAMES } from '../../../config/plans';
+import { createStylesHook } from '../../../hooks/useTheme';
+import { getTint } from '../../../styles/themes';
+import { spacing } from '../../../styles/tokens';
+
+const TAGLINES = { player: 'Play without limits', club: 'Run a bigger group' };
+
+/** The paid plans, each with the store's price once `offers` has it. */
+export function PlanPicker({ offers, selectedPlanId, onSelect }) {
+  const styles = useStyles();
+  return (
+    <Row role="radiogroup" aria-label="Plan" gap="sm" style={styles.picker}>
+      {Object.keys(TAGLINES).map((planId) => (
+        <PlanOption
+          key={planId}
+          planId={planId}
+          offer={offers.find(({ id }) => id === planId)}
+          isSelected={planId === selectedPlanId}
+          onPress={() => onSelect(planId)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+function PlanOption({ planId, offer, isSelected, onPress }) {
+  const styles = useStyles();
+  const name = PLAN_NAMES[planId];
+  const period = offer && formatPeriod(offer.period);
+  return (
+    <Card
+      role="radio"
+      label={offer ? `${name}, ${offer.price} ${period}` : name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}
+    >
+      <Column gap="xs">
+        <Row gap="xs">
+          <Fill>
+            <AppText variant="heading">{name}</AppText>
+          </Fill>
+          <Icon
+            name={isSelected ? 'radioOn' : 'radioOff'}
+            color={isSelected ? 'primary' : 'secondaryText'}
+          />
+        </Row>
+        <AppText variant="caption" color="secondaryText">
+          {TAGLINES[planId]}
+        </AppText>
+      </Column>
+      <Row gap="xs" style={styles.price}>
+        <Figure size={28} color={offer ? 'text' : 'secondaryText'}>
+          {offer?.price ?? '–'}
+        </Figure>
+        <AppText variant="caption" color="secondaryText">
+          {period}
+        </AppText>
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((theme) => ({
+  picker: { alignItems: 'stretch' },
+  option: {
+    flex: 1,
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.md,
+    borderWidth: 2,
+  },
+  selectedOption: { borderColor: theme.colors.primary, backgroundColor: getTint(theme, 'primary') },
+  price: { flexWrap: 'wrap', alignItems: 'baseline', rowGap: 0 },
+}));
