@@ -1261,6 +1261,64 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /notifications/{notification_id}:
+    get:
+      operationId: get_notification
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      parameters:
+      - in: path
+        name: notification_id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Notification'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /notifications/read:
+    post:
+      operationId: mark_notifications_read
+      description: Mark the caller's notifications about one subject as read.
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /notifications/read-all:
+    post:
+      operationId: mark_all_notifications_read
+      description: A view validates its input, calls one service or selector, and
+        serializes the result.
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /profile:
     get:
       operationId: get_profile
@@ -2235,6 +2293,15 @@ components:
       required:
       - division
       - format
+    MarkReadRequest:
+      type: object
+      properties:
+        ref_id:
+          type: string
+          format: uuid
+          description: The id of a match or a tournament.
+      required:
+      - ref_id
     Match:
       type: object
       description: A match with its counted racks. It is the same for every member
@@ -2546,19 +2613,69 @@ components:
         group_id:
           type: string
           format: uuid
+        group_name:
+          type: string
         read:
           type: boolean
         created_at:
           type: string
           format: date-time
+        actor:
+          allOf:
+          - $ref: '#/components/schemas/NotificationActor'
+          nullable: true
+        match:
+          allOf:
+          - $ref: '#/components/schemas/Match'
+          nullable: true
+        tournament:
+          allOf:
+          - $ref: '#/components/schemas/NotificationTournament'
+          nullable: true
+        outcome:
+          enum:
+          - pending
+          - accepted
+          - declined
+          - cancelled
+          - expired
+          - closed
+          - withdrawn
+          - started
+          - confirmed
+          - disputed
+          - reopened
+          - void
+          - superseded
+          - null
+          type: string
+          x-spec-enum-id: 61d54b77f01a103b
+          nullable: true
+          description: Null when there is nothing to resolve.
       required:
+      - actor
       - created_at
       - group_id
+      - group_name
       - id
+      - match
       - message_key
+      - outcome
       - read
       - ref_id
+      - tournament
       - type
+    NotificationActor:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        display_name:
+          type: string
+      required:
+      - display_name
+      - id
     NotificationPage:
       type: object
       properties:
@@ -2573,6 +2690,35 @@ components:
       required:
       - next
       - results
+    NotificationTournament:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        type:
+          enum:
+          - knockout
+          - double_life
+          - group_champ
+          type: string
+          x-spec-enum-id: efae0a5a1d16c868
+        format:
+          enum:
+          - r3
+          - r5
+          - r7
+          - r9
+          - single
+          type: string
+          x-spec-enum-id: a370f1a6303f1e25
+      required:
+      - format
+      - id
+      - name
+      - type
     PatchedGroupNameRequest:
       type: object
       properties:

@@ -50,7 +50,10 @@ def get_member(group, profile):
     return next((member for member in members if member["profile_id"] == str(profile.id)), None)
 
 
+def list_notifications(profile):
+    """Return the first page of the profile's notifications, newest first."""
+    return create_client(profile).get("/notifications").json()["results"]
+
+
 def list_message_keys(profile):
-    """Return the keys of the profile's notifications, newest first."""
-    page = create_client(profile).get("/notifications").json()
-    return [notification["message_key"] for notification in page["results"]]
+    return [notification["message_key"] for notification in list_notifications(profile)]

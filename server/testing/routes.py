@@ -18,6 +18,8 @@ class Route:
     body: dict = field(default_factory=dict)
     # Whether a plain member who does not play in the match may call it.
     is_open_to_members: bool = False
+    # Whether its id belongs to the admin alone, and so is unknown to every other member.
+    is_personal: bool = False
 
     def __str__(self):
         return f"{self.method.upper()} {self.url}"
@@ -89,6 +91,8 @@ GROUP_ROUTES = [
         is_open_to_members=True,
     ),
     Route("get", "/matches/{match_id}/standing-changes", is_open_to_members=True),
+    # Notifications
+    Route("get", "/notifications/{notification_id}", is_personal=True),
     # Exports
     Route("post", "/groups/{group_id}/exports", {"format": "r3"}),
     Route("get", "/groups/{group_id}/exports/{export_id}"),

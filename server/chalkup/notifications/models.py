@@ -50,6 +50,9 @@ class Notification(BaseModel):
     actor = models.ForeignKey(Profile, on_delete=models.PROTECT, null=True, related_name="+")
     read = models.BooleanField(default=False)
 
+    # Annotated by `selectors.list_notifications`: a later row has the same subject and wording.
+    is_superseded: bool
+
     class Meta:
         indexes = [
             models.Index(fields=["profile", "-created_at"], name="notification_by_profile"),

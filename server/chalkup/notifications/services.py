@@ -3,6 +3,7 @@ from uuid import UUID
 
 from django.db import transaction
 
+from chalkup.core.publishing import get_profile_topic, publish_frame
 from chalkup.notifications.models import TYPE_BY_MESSAGE_KEY, MessageKey, Notification
 from chalkup.notifications.tasks import deliver_notifications
 
@@ -36,3 +37,14 @@ def send_notifications(notifications: list[Notification]) -> None:
     Notification.objects.bulk_create(notifications)
     notification_ids = [str(notification.id) for notification in notifications]
     transaction.on_commit(lambda: deliver_notifications.delay(notification_ids), robust=True)
+
+
+def mark_notifications_read(*, profile_id: UUID, ref_id: UUID | None = None) -> None:
+    """Mark the profile's notifications about `ref_id`, or all of them, and tell its devices."""
+    notifications = Notification.objects.filter(profile_id=profile_id, read=False)
+    if ref_id is not None:
+        notifications = notifications.filter(ref_id=ref_id)
+    if notifications.update(read=True):
+        publish_frame(
+            topics=[get_profile_topic(profile_id)], frame_type="notifications_read", data={}
+        )

@@ -60,7 +60,9 @@ def test_removed_member_gets_404(route_ids, group, admin, player_b):
 
 
 def test_spectator_cannot_write(route_ids, spectator):
-    routes = [route for route in GROUP_ROUTES if not route.is_open_to_members]
+    routes = [
+        route for route in GROUP_ROUTES if not route.is_open_to_members and not route.is_personal
+    ]
 
     assert not find_unexpected_statuses(
         routes, route_ids, caller=spectator, expected_statuses=[403]
@@ -72,4 +74,12 @@ def test_spectator_can_use_the_routes_that_are_open_to_members(route_ids, specta
 
     assert not find_unexpected_statuses(
         routes, route_ids, caller=spectator, expected_statuses=[200, 201]
+    )
+
+
+def test_spectator_gets_404_from_personal_routes(route_ids, spectator):
+    routes = [route for route in GROUP_ROUTES if route.is_personal]
+
+    assert not find_unexpected_statuses(
+        routes, route_ids, caller=spectator, expected_statuses=[404]
     )

@@ -11,7 +11,11 @@ from chalkup.groups.access import lock_group_for_member, require_format_allowed
 from chalkup.groups.selectors import list_members
 from chalkup.matches.services.allowance import has_match_allowance
 from chalkup.notifications.models import MessageKey
-from chalkup.notifications.services import build_notifications, send_notifications
+from chalkup.notifications.services import (
+    build_notifications,
+    mark_notifications_read,
+    send_notifications,
+)
 from chalkup.tournaments.access import (
     lock_tournament_for_admin,
     lock_tournament_for_member,
@@ -171,3 +175,4 @@ def _answer_invitation(
     invitation.state = state
     invitation.save(update_fields=["state"])
     publish_tournament_change(tournament)
+    mark_notifications_read(profile_id=invitation.profile_id, ref_id=tournament.id)
