@@ -11,7 +11,7 @@ from redis.exceptions import RedisError
 from dev.databases import create_database_if_missing
 
 # A password in the URL's user information or in its query.
-PASSWORD_PATTERNS = [r"(://[^:/]*:).*(?=@)", r"([?&]password=)[^&]*"]
+PASSWORD_PATTERNS = [r"(://[^:/@]*:).*(?=@)", r"([?&]password=)[^&]*"]
 
 
 class Command(BaseCommand):
