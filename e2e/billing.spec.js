@@ -1,0 +1,76 @@
+import fs from 'node:fs/promises';
+
+import { expect, test } from './support';
+import { openPaywallFromNewMatch, tapButton } from './support/billing';
+
+test('acceptance check 11: a free player’s fourth match opens the Subscription screen', async ({
+  openPhone,
+}) => {
+  const phone = await openPaywallFromNewMatch(openPhone);
+
+  await expect(phone.getByRole('heading', { name: 'Subscription' })).toBeVisible();
+  await expect(phone.getByText('You’ve used your 3 free matches')).toBeVisible();
+  await expect(phone.getByText('0 of 3 free matches left')).toBeVisible();
+});
+
+test('a purchase returns to New match, where the request then succeeds', async ({ openPhone }) => {
+  const phone = await openPaywallFromNewMatch(openPhone);
+
+  await tapButton(phone, 'Subscribe to Player');
+  await tapButton(phone, 'Grant');
+  await tapButton(phone, 'Send request');
+
+  await expect(phone.getByRole('button', { name: 'Cancel request' })).toBeVisible();
+});
+
+for (const [outcome, message] of [
+  ['Refuse', 'The purchase didn’t go through'],
+  ['Cancel', 'Purchase cancelled'],
+  ['Leave pending', 'Purchase pending'],
+]) {
+  test(`the store outcome "${outcome}" leaves the plan unchanged`, async ({ api, openPhone }) => {
+    const player = await api.createPlayer({ plan: 'free' });
+    const phone = await openPhone(player, { path: '/subscription' });
+
+    await tapButton(phone, 'Subscribe to Player');
+    await tapButton(phone, outcome);
+
+    await expect(phone.getByText(message)).toBeVisible();
+    expect((await api.request(player, 'GET', '/profile')).plan).toBe('free');
+  });
+}
+
+test('a plan that lapses on the server changes the open screen', async ({ api, openPhone }) => {
+  const player = await api.createPlayer({ plan: 'club' });
+  const phone = await openPhone(player, { path: '/subscription' });
+  await expect(phone.getByRole('button', { name: 'Manage subscription' })).toBeVisible();
+
+  await api.setPlan(player, 'free');
+
+  await expect(phone.getByText('3 of 3 free matches left')).toBeVisible();
+});
+
+test('an admin who buys Club exports the standings for Excel', async ({ api, openPhone }) => {
+  const { group, players } = await api.createGroupWithPlayers(['Zoë "Z", Lee', '=1+1']);
+  const [playerA, playerB] = players;
+  await api.createMatch({ group, playerA, playerB, state: 'confirmed' });
+  const phone = await openPhone(playerA, { path: `/groups/${group.id}/leaderboard` });
+  await tapButton(phone, 'Export standings');
+  await tapButton(phone, 'Switch to Club');
+  await tapButton(phone, 'Grant');
+  // The toast covers the header until it is dismissed.
+  await phone.getByText('You’re on the Club plan').tap();
+
+  const [download] = await Promise.all([
+    phone.waitForEvent('download'),
+    tapButton(phone, 'Export standings'),
+  ]);
+
+  expect(download.suggestedFilename()).toMatch(/^thursday-pool-race-to-3-.+\.csv$/);
+  expect((await fs.readFile(await download.path(), 'utf8')).split('\r\n')).toEqual([
+    expect.stringMatching(/^\uFEFF"Division","Rank","Name"/),
+    '"Amateur",1,"Zoë ""Z"", Lee",1,1,100.0,0,0,0,0',
+    `"Amateur",2,"'=1+1",1,0,0.0,0,0,0,0`,
+    '',
+  ]);
+});

@@ -1,0 +1,46 @@
+import { capture, expect, goOffline, test } from '../support';
+import { openPaywallFromNewMatch, tapButton } from '../support/billing';
+
+test('paywall', async ({ openPhone }) => {
+  const phone = await openPaywallFromNewMatch(openPhone);
+  await expect(phone.getByText('0 of 3 free matches left')).toBeVisible();
+  await capture(phone, 'subscription-paywall');
+
+  await phone.getByRole('button', { name: 'Restore purchases' }).scrollIntoViewIfNeeded();
+  await capture(phone, 'subscription-comparison');
+
+  for (const [outcome, name] of [
+    ['Refuse', 'refused'],
+    ['Leave pending', 'pending'],
+  ]) {
+    await tapButton(phone, 'Subscribe to Player');
+    await tapButton(phone, outcome);
+    await expect(phone.getByText('Test store')).toBeHidden();
+    await capture(phone, `subscription-${name}`);
+  }
+});
+
+test('current plan', async ({ api, openPhone }) => {
+  const freePhone = await openPhone(await api.createPlayer({ plan: 'free' }), {
+    path: '/subscription',
+  });
+  await expect(freePhone.getByText('3 of 3 free matches left')).toBeVisible();
+  await capture(freePhone, 'subscription-free');
+  await goOffline(freePhone);
+  await expect(freePhone.getByText('Subscribing needs a connection.')).toBeVisible();
+  await capture(freePhone, 'subscription-offline');
+
+  const clubPhone = await openPhone(await api.createPlayer({ plan: 'club' }), {
+    path: '/subscription',
+  });
+  await expect(clubPhone.getByText('Renews on')).toBeVisible();
+  await capture(clubPhone, 'subscription-club');
+});
+
+test('export paywall', async ({ api, openPhone }) => {
+  const { group, players } = await api.createGroupWithPlayers();
+  const phone = await openPhone(players[0], { path: `/groups/${group.id}/leaderboard` });
+  await tapButton(phone, 'Export standings');
+  await expect(phone.getByText('Export your standings')).toBeVisible();
+  await capture(phone, 'subscription-export');
+});
