@@ -1,4 +1,4 @@
-import { act, render } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import MockAdapter from 'axios-mock-adapter';
 import { Linking } from 'react-native';
 
@@ -61,5 +61,10 @@ export async function renderApp({ path = '', profileId = 'sam', services } = {})
 
 export async function emitFrame(path, type, data) {
   act(() => FakeSocket.findByPath(path).emitFrame(type, data));
+  await advanceTime(1);
+}
+
+export async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
   await advanceTime(1);
 }

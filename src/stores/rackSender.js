@@ -76,24 +76,23 @@ export function startRackSender() {
   const retryTimers = new Map();
   let isStopped = false;
 
-  async function sendOperations(matchId) {
-    while (!isStopped && useNetworkStore.getState().isConnected && getNextOperation(matchId)) {
-      const operation = getNextOperation(matchId);
-      if (operation.isSent) {
-        const applyOutcome = await deliverOperation(matchId, operation);
-        if (!isStopped) await commitMatchState(applyOutcome);
-      } else {
-        // The loop reads the queue again, because an undo can remove the rack before this write.
-        await markNextOperationSent(matchId);
-      }
-    }
+  async function advanceQueue(matchId) {
+    const operation = getNextOperation(matchId);
+    // The next pass reads the queue again, because an undo can remove the rack before this write.
+    if (!operation.isSent) return markNextOperationSent(matchId);
+
+    const applyOutcome = await deliverOperation(matchId, operation);
+    return isStopped ? undefined : commitMatchState(applyOutcome);
   }
 
   async function processQueue(matchId, retryDelayMs = FIRST_RETRY_DELAY_MS) {
     if (activeMatchIds.has(matchId) || retryTimers.has(matchId)) return;
     activeMatchIds.add(matchId);
     try {
-      await sendOperations(matchId);
+      // No `await` separates the last check from `finally`, or a change between them would be missed.
+      while (!isStopped && useNetworkStore.getState().isConnected && getNextOperation(matchId)) {
+        await advanceQueue(matchId);
+      }
     } catch {
       if (!isStopped) scheduleRetry(matchId, retryDelayMs);
     } finally {

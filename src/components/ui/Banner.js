@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Row } from './Layout';
 import { RowText } from './RowText';
 import { useTheme } from '../../hooks/useTheme';
-import { withOpacity } from '../../styles/themes';
+import { darkTheme, withOpacity } from '../../styles/themes';
 import { radii, spacing } from '../../styles/tokens';
 
 /** An inline notice in the theme colour `tone`. `children` are its actions. */
@@ -12,7 +12,8 @@ export function Banner({ title, message, tone = 'highlight', icon = 'info', chil
   const { colors } = useTheme();
   const toneStyle = {
     borderColor: withOpacity(colors[tone], 0.45),
-    backgroundColor: withOpacity(colors[tone], 0.1),
+    // The dark theme's bright colours give a clean tint on a light background too.
+    backgroundColor: withOpacity(darkTheme.colors[tone], 0.12),
   };
   return (
     <View role="alert" style={[styles.banner, toneStyle]}>

@@ -30,7 +30,7 @@ function Player({ side, chip }) {
   return (
     <Column gap="xs" style={styles.player}>
       <Monogram name={side.name} tone={side.color} size={52} />
-      <AppText variant="bodyStrong" align="center" numberOfLines={2}>
+      <AppText variant="bodyStrong" align="center" numberOfLines={1}>
         {side.shortName}
       </AppText>
       {chip && <Chip {...chip} />}

@@ -5,9 +5,9 @@ import { CLOSE_REASONS } from './closeReasons';
 import { DefaultDialog } from './DefaultDialog';
 import { MatchHero } from './MatchHero';
 import { MatchMenu } from './MatchMenu';
+import { RequestStatus } from './RequestStatus';
 import { TournamentLink } from './TournamentLink';
 import { RequestAnswerButtons } from '../../components/matches/RequestAnswerButtons';
-import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Hint } from '../../components/ui/Hint';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
@@ -44,8 +44,8 @@ export function RequestView({ match }) {
     >
       <ScreenContent>
         <MatchHero match={match} label={describeMatchContext(match)} title={title} />
-        <Banner tone="primary" icon={icon} title={message} />
         <TournamentLink match={match} />
+        <RequestStatus icon={icon} message={message} isOpen={!match.close_reason} />
       </ScreenContent>
     </Screen>
   );

@@ -3,8 +3,8 @@ import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated'
 
 import { Icon } from '../../../components/ui/Icon';
 import { SPECIAL_EVENTS } from '../../../config/specialEvents';
-import { useTheme } from '../../../hooks/useTheme';
-import { withOpacity } from '../../../styles/themes';
+import { ThemeContext, useTheme } from '../../../hooks/useTheme';
+import { darkTheme, withOpacity } from '../../../styles/themes';
 import { radii } from '../../../styles/tokens';
 
 const FILL_ANIMATION = { duration: 220 };
@@ -21,21 +21,29 @@ export function RackPips({ racks, target, color }) {
 }
 
 function Pip({ kind, color }) {
-  const { colors } = useTheme();
+  const theme = useTheme();
   const event = SPECIAL_EVENTS[kind];
   const scale = kind ? 1 : 0;
   const animatedStyle = useAnimatedStyle(() => ({
     transform: [{ scale: withTiming(scale, FILL_ANIMATION) }],
   }));
-  const backgroundColor = colors[kind === 'golden_break' ? 'highlight' : color];
+  // The light theme's highlight is a brown for text, so a golden pip keeps the dark colours.
+  const isGolden = kind === 'golden_break';
+  const backgroundColor = isGolden ? darkTheme.colors.highlight : theme.colors[color];
 
   return (
     <View style={styles.pip}>
       <View
-        style={[styles.circle, styles.ring, { borderColor: withOpacity(colors[color], 0.45) }]}
+        style={[
+          styles.circle,
+          styles.ring,
+          { borderColor: withOpacity(theme.colors[color], 0.45) },
+        ]}
       />
       <Animated.View style={[styles.circle, { backgroundColor }, animatedStyle]}>
-        {event && <Icon name={event.icon} size={15} color="primaryForeground" />}
+        <ThemeContext value={isGolden ? darkTheme : theme}>
+          {event && <Icon name={event.icon} size={15} color="primaryForeground" />}
+        </ThemeContext>
       </Animated.View>
     </View>
   );

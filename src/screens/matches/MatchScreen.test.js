@@ -1,0 +1,204 @@
+import { act, screen } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { useKeepAwake } from 'expo-keep-awake';
+import { AccessibilityInfo } from 'react-native';
+
+import { FakeSocket } from '../../../test/FakeSocket';
+import { buildGroup, buildMatch, buildRack, PRIYA, SAM } from '../../../test/fixtures';
+import { advanceTime, emitFrame, pressButton, renderApp, server } from '../../../test/renderApp';
+import { useNetworkStore } from '../../stores/networkStore';
+
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(),
+}));
+jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
+
+const SOCKET_PATH = '/ws/matches/match';
+const ONE_NIL = buildMatch({ racks: [buildRack(1, PRIYA)] });
+const FINISHED = buildMatch({ racks: [1, 2, 3].map((seq) => buildRack(seq, SAM)) });
+
+function renderMatch(match = buildMatch(), options) {
+  server.onGet('/matches/match').reply(200, match);
+  return renderApp({ path: 'matches/match', ...options });
+}
+
+const emitMatch = (match) => emitFrame(SOCKET_PATH, 'match', match);
+const getButton = (name) => screen.getByRole('button', { name });
+const goOffline = () => act(() => useNetworkStore.setState({ isConnected: false }));
+
+describe('the scoreboard', () => {
+  test('keeps the screen awake', async () => {
+    await renderMatch();
+
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
+
+  test.each([
+    ['Won rack', 'normal'],
+    ['Golden Break', 'golden_break'],
+    ['Rack Whitewash', 'whitewash'],
+    ['Opponent Black Ball Loss', 'black_ball_loss'],
+  ])('%s sends a %s rack for the tapped half', async (label, kind) => {
+    server.onPost('/matches/match/racks').reply(200, ONE_NIL);
+    await renderMatch();
+
+    await pressButton('Priya Shah, 0 racks');
+    await pressButton(label);
+
+    expect(JSON.parse(server.history.post.at(-1).data)).toMatchObject({
+      winner_id: PRIYA.id,
+      kind,
+      seq: 1,
+    });
+  });
+
+  test('announces a new score to screen readers', async () => {
+    await renderMatch();
+
+    await emitMatch(ONE_NIL);
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sam 0, Priya 1');
+  });
+
+  test('vibrates for a new score', async () => {
+    await renderMatch();
+
+    await emitMatch(ONE_NIL);
+
+    expect(impactAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('flashes a special event from the other phone', async () => {
+    await renderMatch();
+
+    await emitMatch(buildMatch({ racks: [buildRack(1, PRIYA, { kind: 'golden_break' })] }));
+
+    expect(screen.getByText('Golden Break', { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  test('says who undid which rack', async () => {
+    await renderMatch(ONE_NIL);
+    const last_undone_rack = buildRack(1, PRIYA, { undone_by: PRIYA.id });
+
+    await emitMatch(buildMatch({ last_undone_rack, revision: 3 }));
+
+    expect(screen.getByText('Priya undid rack 1')).toBeOnTheScreen();
+  });
+
+  test('is read-only for a spectator', async () => {
+    server.onGet('/groups').reply(200, [buildGroup({ role: 'member' })]);
+
+    await renderMatch(buildMatch(), { profileId: 'mia' });
+
+    expect(screen.getAllByRole('button').map((button) => button.props.accessibilityLabel)).toEqual([
+      'Back',
+    ]);
+  });
+
+  test('disables Loss by Default while offline', async () => {
+    await renderMatch();
+
+    goOffline();
+
+    expect(getButton('Loss by Default')).toBeDisabled();
+  });
+});
+
+describe('the rack sheet', () => {
+  test('closes and says so when the other phone records the rack', async () => {
+    await renderMatch();
+    await pressButton('Sam Carter, 0 racks');
+
+    await emitMatch(ONE_NIL);
+
+    expect(screen.queryByText('Won rack')).toBeNull();
+    expect(screen.getByText('Priya just recorded rack 1 for Priya')).toBeOnTheScreen();
+  });
+
+  test('asks first just after a rack from the other phone', async () => {
+    await renderMatch();
+    await emitMatch(ONE_NIL);
+
+    await pressButton('Sam Carter, 0 racks');
+
+    expect(screen.getByText('Is this a different rack?')).toBeOnTheScreen();
+  });
+
+  test('stops asking after 20 seconds', async () => {
+    await renderMatch();
+    await emitMatch(ONE_NIL);
+    await advanceTime(20_000);
+
+    await pressButton('Sam Carter, 0 racks');
+
+    expect(getButton('Won rack')).toBeOnTheScreen();
+  });
+});
+
+describe('synchronisation', () => {
+  test('polls while the socket is down', async () => {
+    await renderMatch();
+    server.onGet('/matches/match').reply(200, ONE_NIL);
+
+    await advanceTime(2000);
+
+    expect(getButton('Priya Shah, 1 rack')).toBeOnTheScreen();
+  });
+
+  test('does not poll while the socket is open', async () => {
+    await renderMatch();
+    act(() => FakeSocket.findByPath(SOCKET_PATH).emitOpen());
+    server.resetHistory();
+
+    await advanceTime(5000);
+
+    expect(server.history.get).toEqual([]);
+  });
+
+  test('refetches when a heartbeat reports a later revision', async () => {
+    await renderMatch();
+    server.onGet('/matches/match').reply(200, ONE_NIL);
+
+    await emitFrame(SOCKET_PATH, 'pong', { revision: ONE_NIL.revision });
+
+    expect(getButton('Priya Shah, 1 rack')).toBeOnTheScreen();
+  });
+});
+
+describe('the result', () => {
+  test('Confirm carries the score revision on screen', async () => {
+    server.onPost('/matches/match/confirm').reply(200, FINISHED);
+    await renderMatch(FINISHED);
+
+    await pressButton('Confirm');
+
+    expect(JSON.parse(server.history.post.at(-1).data)).toEqual({ score_revision: 3 });
+  });
+
+  test.each(['Confirm', 'Dispute'])('%s is disabled while offline', async (label) => {
+    await renderMatch(FINISHED);
+
+    goOffline();
+
+    expect(getButton(label)).toBeDisabled();
+  });
+
+  test('Confirm is disabled while the deciding rack is queued', async () => {
+    server.onPost('/matches/match/racks').reply(503);
+    await renderMatch(buildMatch({ racks: FINISHED.racks.slice(0, 2) }));
+
+    await pressButton('Sam Carter, 2 racks');
+    await pressButton('Won rack');
+
+    expect(getButton('Confirm')).toBeDisabled();
+  });
+
+  test('an admin who played leaves a dispute to an uninvolved admin', async () => {
+    server.onGet('/groups').reply(200, [buildGroup({ admin_ids: [SAM.id, 'mia'] })]);
+
+    await renderMatch({ ...FINISHED, state: 'disputed', disputed_by_id: PRIYA.id });
+
+    expect(screen.getByText('Another admin will reopen or void it.')).toBeOnTheScreen();
+  });
+});
