@@ -52,7 +52,7 @@ test('player stats', async ({ api, openPhone }) => {
 test('records', async ({ api, openPhone }) => {
   const phone = await openSeededLeaderboard({ api, openPhone });
   await phone.getByRole('button', { name: 'Records', exact: true }).click();
-  await expect(phone.getByText('A rack won on the break')).toBeVisible();
+  await expect(phone.getByText('The black potted on the break')).toBeVisible();
   await capture(phone, 'records');
 });
 

@@ -17,7 +17,7 @@ export const EVENT_STATS = {
     ...SPECIAL_EVENTS.golden_break,
     kind: 'golden_break',
     pluralLabel: 'Golden Breaks',
-    description: 'A rack won on the break',
+    description: 'The black potted on the break',
   },
   whitewashes: {
     ...SPECIAL_EVENTS.whitewash,

@@ -36,7 +36,7 @@ def create_thursday_pool(timeline: Timeline) -> Group:
     for week_offset in reversed(range(THURSDAY_POOL_WEEK_COUNT)):
         timeline.move_to_evening(weekday=THURSDAY, week_offset=week_offset)
         long_format = "r9" if week_offset % 3 == 0 else "r7"
-        match_formats = [*["r5"] * 4, *["r3"] * 4, "single", long_format]
+        match_formats = [*["r5"] * 8, *["r3"] * 4, "single", long_format]
         play_session(timeline, group, match_formats=match_formats)
         if week_offset == 1:
             remove_member(group_id=group.id, profile=group.owner, member_id=get_player("dan").id)

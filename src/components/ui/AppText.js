@@ -3,8 +3,11 @@ import { StyleSheet, Text } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { typography } from '../../styles/tokens';
 
-/** `variant` is a key of `typography`, and `color` a theme colour. */
-export function AppText({ variant = 'body', color = 'text', align, style, ...props }) {
+/**
+ * `variant` is a key of `typography`, and `color` a theme colour. The explicit default of `align`
+ * keeps a name in a right-to-left script beside its monogram.
+ */
+export function AppText({ variant = 'body', color = 'text', align = 'left', style, ...props }) {
   const { colors } = useTheme();
   return (
     <Text

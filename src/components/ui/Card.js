@@ -46,6 +46,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
   last: {
+    // FlashList ignores a one-pixel difference between rows, which would leave gaps in the card.
+    marginBottom: -1,
     borderBottomWidth: 1,
     borderBottomLeftRadius: radii.card,
     borderBottomRightRadius: radii.card,

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { PlayerLink } from '../../components/stats/PlayerLink';
 import { AppText } from '../../components/ui/AppText';
 import { Chip } from '../../components/ui/Chip';
 import { Figure } from '../../components/ui/Figure';
@@ -16,23 +17,39 @@ export function MatchHero({ match, label, title, getChip = () => null }) {
     <HeroCard>
       <HeroText label={label} title={title} align="center" />
       <Row gap="xs" style={styles.players}>
-        <Player side={sideA} chip={getChip(sideA)} />
+        <Player groupId={match.group_id} side={sideA} chip={getChip(sideA)} />
         <Figure size={hasStarted ? 64 : 40} color={hasStarted ? 'text' : 'secondaryText'}>
           {hasStarted ? `${sideA.score}–${sideB.score}` : 'VS'}
         </Figure>
-        <Player side={sideB} chip={getChip(sideB)} />
+        <Player groupId={match.group_id} side={sideB} chip={getChip(sideB)} />
       </Row>
     </HeroCard>
   );
 }
 
-function Player({ side, chip }) {
-  return (
-    <Column gap="xs" style={styles.player}>
+function Player({ groupId, side, chip }) {
+  const identity = (
+    <Column gap="xs" style={styles.identity}>
       <Monogram name={side.name} tone={side.color} size={52} />
       <AppText variant="bodyStrong" align="center" numberOfLines={1}>
         {side.shortName}
       </AppText>
+    </Column>
+  );
+  return (
+    <Column gap="xs" style={styles.player}>
+      {side.isMember ? (
+        <PlayerLink
+          groupId={groupId}
+          profileId={side.id}
+          label={`${side.name}’s stats`}
+          style={styles.link}
+        >
+          {identity}
+        </PlayerLink>
+      ) : (
+        identity
+      )}
       {chip && <Chip {...chip} />}
     </Column>
   );
@@ -41,4 +58,6 @@ function Player({ side, chip }) {
 const styles = StyleSheet.create({
   players: { marginHorizontal: -8 },
   player: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
+  link: { alignSelf: 'stretch' },
+  identity: { alignSelf: 'stretch', alignItems: 'center' },
 });

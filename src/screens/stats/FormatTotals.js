@@ -75,7 +75,7 @@ function FormatRow({ formatStats, index, count }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   content: { gap: 2, paddingVertical: 2 },
-  title: { flex: 1, flexWrap: 'wrap', rowGap: 0 },
+  title: { flex: 1, flexWrap: 'wrap' },
   format: { minWidth: 86 },
   track: { width: '24%', height: 6, borderRadius: radii.pill, backgroundColor: colors.border },
   bar: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },

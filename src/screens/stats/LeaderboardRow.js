@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { useIsNarrow } from './useIsNarrow';
 import { AppText } from '../../components/ui/AppText';
@@ -95,16 +96,16 @@ export function LeaderboardRow({ groupId, row, index, count }) {
 function EventCounts({ row }) {
   const styles = useStyles();
   return (
-    <Row style={styles.events}>
+    <View style={styles.events}>
       {Object.entries(EVENT_STATS).map(([event, { icon, color }]) => (
-        <Row key={event} style={styles.event}>
+        <View key={event} style={styles.event}>
           <Icon name={icon} size={13} color={color} />
           <AppText variant="small" color="secondaryText" style={styles.eventCount}>
             {row[event]}
           </AppText>
-        </Row>
+        </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
@@ -116,9 +117,9 @@ const useStyles = createStylesHook((theme) => ({
   rank: { minWidth: 18 },
   player: { paddingLeft: spacing.xs },
   name: { flexShrink: 1 },
-  events: { flexWrap: 'wrap', columnGap: 6, rowGap: 0 },
-  event: { gap: 2 },
+  events: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
+  event: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   eventCount: { fontWeight: '400' },
   count: { minWidth: 24, textAlign: 'right' },
-  winRate: { minWidth: 46, textAlign: 'right' },
+  winRate: { minWidth: 50, textAlign: 'right' },
 }));

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
@@ -21,7 +21,7 @@ const RULES = [
     icon: 'success',
     tone: 'success',
     title: 'Only confirmed matches count',
-    text: 'Each format has its own table. P is played and W is won.',
+    text: 'Each format has its own table, with matches played (P) and won (W).',
   },
   {
     icon: 'leaderboard',
@@ -33,13 +33,13 @@ const RULES = [
     icon: 'crown',
     tone: 'highlight',
     title: 'Turning Pro',
-    text: `Play ${MIN_PRO_MATCH_COUNT} matches and win ${PROMOTION_PERCENT}% or more of your last ${DIVISION_WINDOW_SIZE}.`,
+    text: `Play at least ${MIN_PRO_MATCH_COUNT} matches in a format, and win ${PROMOTION_PERCENT}% or more of your last ${DIVISION_WINDOW_SIZE}.`,
   },
   {
     icon: 'arrowDown',
     tone: 'danger',
     title: 'Staying Pro',
-    text: `You drop back to Amateur if that rate falls below ${RELEGATION_PERCENT}%.`,
+    text: `You only drop back to Amateur when that win rate falls below ${RELEGATION_PERCENT}%.`,
   },
 ];
 
@@ -53,7 +53,7 @@ export function RankingSheet({ onClose }) {
             <RowText title={title} subtitle={text} numberOfLines={0} />
           </Row>
         ))}
-        <Row style={styles.legend}>
+        <View style={styles.legend}>
           {Object.values(EVENT_STATS).map(({ icon, color, pluralLabel }) => (
             <Row key={icon} gap="sm" style={styles.legendItem}>
               <Icon name={icon} size={16} color={color} />
@@ -62,7 +62,7 @@ export function RankingSheet({ onClose }) {
               </AppText>
             </Row>
           ))}
-        </Row>
+        </View>
       </Column>
       <Button label="Got it" variant="secondary" onPress={onClose} />
     </Sheet>
@@ -71,6 +71,6 @@ export function RankingSheet({ onClose }) {
 
 const styles = StyleSheet.create({
   content: { paddingVertical: spacing.sm },
-  legend: { flexWrap: 'wrap', columnGap: 0, rowGap: spacing.sm },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.sm },
   legendItem: { minWidth: '50%' },
 });

@@ -34,13 +34,13 @@ export function WinRateTrend({ formats }) {
       <Card>
         <Row>
           <RowText
-            title={`Won ${latestWindow.won} of the last ${latestWindow.played}`}
-            subtitle={`${FORMATS[format].label} · Divisions use the last ${DIVISION_WINDOW_SIZE}`}
+            title={`Won ${latestWindow.won} of ${latestWindow.played}`}
+            subtitle={`${FORMATS[format].label} · Only the last ${DIVISION_WINDOW_SIZE} count`}
           />
           <Figure size={32}>{formatWinRate(latestWindow)}</Figure>
         </Row>
         <TrendChart trend={trend} />
-        <Row style={styles.legend}>
+        <View style={styles.legend}>
           {THRESHOLDS.map(({ label, tone }) => (
             <Row key={tone} gap="sm">
               <View style={[styles.swatch, { backgroundColor: colors[tone] }]} />
@@ -49,14 +49,14 @@ export function WinRateTrend({ formats }) {
               </AppText>
             </Row>
           ))}
-        </Row>
+        </View>
       </Card>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  legend: { flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+  legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
   legendLabel: { flexShrink: 1 },
   swatch: { width: 12, height: 2 },
 });

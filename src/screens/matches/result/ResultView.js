@@ -1,3 +1,4 @@
+import { StandingChangeCard } from '../../../components/stats/StandingChangeCard';
 import { Banner } from '../../../components/ui/Banner';
 import { Hint } from '../../../components/ui/Hint';
 import { Screen, ScreenContent } from '../../../components/ui/Screen';
@@ -5,7 +6,7 @@ import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { FORMATS } from '../../../config/formats';
 import { useProfileId } from '../../../stores/authStore';
 import { formatDateTime, formatDuration } from '../../../utils/dates';
-import { getActorName } from '../../../utils/matchSides';
+import { getActorName, isParticipant } from '../../../utils/matchSides';
 import { AdminActionNote } from '../AdminActionNote';
 import { CLOSE_REASONS } from '../closeReasons';
 import { MatchHero } from '../MatchHero';
@@ -65,6 +66,9 @@ export function ResultView({ match }) {
           title={describeOutcome(match)}
           getChip={(side) => getPlayerChip(match, side, profileId)}
         />
+        {match.state === 'confirmed' && isParticipant(match, profileId) && (
+          <StandingChangeCard match={match} />
+        )}
         <StateBanner match={match} />
         <AdminActionNote match={match} />
         <TournamentLink match={match} />
