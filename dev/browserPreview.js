@@ -1,9 +1,16 @@
+import { Asset } from 'expo-asset';
 import { BackHandler } from 'react-native';
 
 /** Supplies what react-native-web lacks. */
 export function setUpBrowserPreview() {
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove() {} });
+
+  // The Lottie player would fetch its wasm from a CDN. It is required here, since it needs a DOM.
+  const wasmAsset = Asset.fromModule(
+    require('@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm'),
+  );
+  require('@lottiefiles/dotlottie-react').setWasmUrl(wasmAsset.uri);
 
   // Fields draw their own focus border, as on a phone.
   const style = document.createElement('style');

@@ -7,5 +7,7 @@ const rootConfig = require('../metro.config');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.blockList = rootConfig.resolver.blockList;
+// For the browser preview's Lottie player.
+config.resolver.assetExts.push('wasm');
 
 module.exports = config;

@@ -23,6 +23,7 @@ beforeEach(() => {
   server.onGet('/profile').reply(200, buildProfile());
   server.onGet('/groups').reply(200, [buildGroup()]);
   server.onGet('/profile/open-matches').reply(200, []);
+  server.onGet('/profile/tournament-prompts').reply(200, []);
   useNetworkStore.setState(useNetworkStore.getInitialState());
   usePreferencesStore.setState(usePreferencesStore.getInitialState());
 });

@@ -10,6 +10,7 @@ import { CurrentGroupContext } from '../hooks/useCurrentGroup';
 import { MatchesScreen } from '../screens/groups/MatchesScreen';
 import { MembersScreen } from '../screens/groups/MembersScreen';
 import { LeaderboardScreen } from '../screens/stats/LeaderboardScreen';
+import { TournamentsScreen } from '../screens/tournaments/TournamentsScreen';
 
 const Tab = createBottomTabNavigator();
 
@@ -28,6 +29,7 @@ export function GroupTabs({ navigation, route }) {
       >
         <Tab.Screen name="Matches" component={MatchesScreen} />
         <Tab.Screen name="Leaderboard" component={LeaderboardScreen} />
+        <Tab.Screen name="Tournaments" component={TournamentsScreen} />
         <Tab.Screen name="Members" component={MembersScreen} />
       </Tab.Navigator>
     </CurrentGroupContext>

@@ -5,6 +5,7 @@ import { useProfile } from '../hooks/queries/profile';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { usePaywall } from '../hooks/usePaywall';
 import { usePlanUpdates } from '../hooks/usePlanUpdates';
+import { useTournamentUpdates } from '../hooks/useTournamentUpdates';
 import { SubscriptionScreen } from '../screens/account/subscription/SubscriptionScreen';
 import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
 import { CreateGroupScreen } from '../screens/groups/CreateGroupScreen';
@@ -15,12 +16,17 @@ import { NewMatchScreen } from '../screens/matches/NewMatchScreen';
 import { EventMatchesScreen } from '../screens/stats/EventMatchesScreen';
 import { PlayerStatsScreen } from '../screens/stats/PlayerStatsScreen';
 import { RecordsScreen } from '../screens/stats/RecordsScreen';
+import { CreateTournamentScreen } from '../screens/tournaments/create/CreateTournamentScreen';
+import { InvitePlayersScreen } from '../screens/tournaments/InvitePlayersScreen';
+import { OrganiserScreen } from '../screens/tournaments/organiser/OrganiserScreen';
+import { TournamentScreen } from '../screens/tournaments/TournamentScreen';
 
 const Stack = createNativeStackNavigator();
 
 export function SignedInStack() {
   const needsDisplayName = useProfile().data?.display_name === '';
   useLiveUpdates();
+  useTournamentUpdates();
   usePlanUpdates();
   usePaywall();
 
@@ -46,6 +52,11 @@ export function SignedInStack() {
       <Stack.Screen name="Records" component={RecordsScreen} />
       <Stack.Screen name="NewMatch" component={NewMatchScreen} />
       <Stack.Screen name="Match" component={MatchScreen} />
+
+      <Stack.Screen name="CreateTournament" component={CreateTournamentScreen} />
+      <Stack.Screen name="Tournament" component={TournamentScreen} />
+      <Stack.Screen name="InvitePlayers" component={InvitePlayersScreen} />
+      <Stack.Screen name="Organiser" component={OrganiserScreen} />
     </Stack.Navigator>
   );
 }

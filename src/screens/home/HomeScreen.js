@@ -6,6 +6,7 @@ import { LiveMatchHero } from './LiveMatchHero';
 import { ProfileButton } from './ProfileButton';
 import { WelcomeCard } from './WelcomeCard';
 import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
+import { TournamentPromptCard } from '../../components/tournaments/TournamentPromptCard';
 import { AppText } from '../../components/ui/AppText';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
@@ -13,7 +14,12 @@ import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useGroups } from '../../hooks/queries/groups';
 import { useOpenMatches } from '../../hooks/queries/matches';
+import { useTournamentPrompts } from '../../hooks/queries/tournaments';
 import { useMatchPrompts } from '../../hooks/useMatchPrompts';
+
+// The remaining kinds of a tournament's next step are open matches, which have their own cards.
+const OWN_STEP_KINDS = ['invited', 'play'];
+const WAITING_STEP_KINDS = ['wait_for_start', 'wait_for_match', 'wait_for_groups'];
 
 export function HomeScreen() {
   const queryClient = useQueryClient();
@@ -53,22 +59,36 @@ function LiveMatches({ groups }) {
 }
 
 function Prompts() {
-  const prompts = useMatchPrompts();
+  const matchPrompts = useMatchPrompts();
+  const tournamentPrompts = useTournamentPrompts().data ?? [];
+  const filterByStepKind = (kinds) =>
+    tournamentPrompts.filter((prompt) => kinds.includes(prompt.next_step.kind));
   return (
     <>
-      <PromptSection title="Needs you" prompts={prompts.filter(({ action }) => action)} />
-      <PromptSection title="Waiting on others" prompts={prompts.filter(({ action }) => !action)} />
+      <PromptSection
+        title="Needs you"
+        matchPrompts={matchPrompts.filter(({ action }) => action)}
+        tournamentPrompts={filterByStepKind(OWN_STEP_KINDS)}
+      />
+      <PromptSection
+        title="Waiting on others"
+        matchPrompts={matchPrompts.filter(({ action }) => !action)}
+        tournamentPrompts={filterByStepKind(WAITING_STEP_KINDS)}
+      />
     </>
   );
 }
 
-function PromptSection({ title, prompts }) {
-  if (prompts.length === 0) return null;
+function PromptSection({ title, matchPrompts, tournamentPrompts }) {
+  if (matchPrompts.length + tournamentPrompts.length === 0) return null;
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      {prompts.map((prompt) => (
+      {matchPrompts.map((prompt) => (
         <MatchPromptCard key={prompt.match.id} prompt={prompt} />
+      ))}
+      {tournamentPrompts.map((prompt) => (
+        <TournamentPromptCard key={prompt.id} prompt={prompt} />
       ))}
     </>
   );

@@ -2,6 +2,7 @@ import { EventTotals } from './EventTotals';
 import { FormatTotals } from './FormatTotals';
 import { RecentResults } from './RecentResults';
 import { WinRateTrend } from './WinRateTrend';
+import { PlayerTitles } from '../../components/tournaments/PlayerTitles';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
 import { Fill, Row } from '../../components/ui/Layout';
@@ -75,6 +76,7 @@ function PlayerHistory({ groupId, stats }) {
         <StatTile label="Current streak" value={formatStreak(stats.current_streak)} />
         <StatTile label="Best streak" value={formatStreak(stats.best_streak)} />
       </Row>
+      <PlayerTitles groupId={groupId} profileId={stats.profile_id} />
       <SectionTitle>Special events</SectionTitle>
       <EventTotals groupId={groupId} stats={stats} />
       <SectionTitle>By format</SectionTitle>

@@ -1,0 +1,125 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { View } from 'react-native';
+
+import { useFixtureMatch } from '../../hooks/useFixtureMatch';
+import { createStylesHook } from '../../hooks/useTheme';
+import { useProfileId } from '../../stores/authStore';
+import { withOpacity } from '../../styles/themes';
+import { radii, spacing } from '../../styles/tokens';
+import { MAX_BRACKET_FONT_SCALE } from '../../utils/bracketLayout';
+import { describeFixture, getFixtureSides, getFixtureStatus } from '../../utils/fixtures';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
+import { Figure } from '../ui/Figure';
+import { Icon } from '../ui/Icon';
+import { Row } from '../ui/Layout';
+import { Touchable } from '../ui/Touchable';
+
+/**
+ * One fixture of a tree, below a caption with its status and the code by which later slots refer
+ * to it. It opens its match, if it has one. `isNext` marks the viewer's next fixture.
+ */
+export const FixtureCard = memo(function FixtureCard({ fixture, metrics, isNext, isTitleDecider }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const profileId = useProfileId();
+  const match = useFixtureMatch(fixture);
+  const status = getFixtureStatus(fixture, match);
+  const label = describeFixture(fixture, match, profileId);
+  const [sideA, sideB] = getFixtureSides(fixture, match, profileId);
+  const hasCode = fixture.decision === null && fixture.bracket !== 'final';
+
+  const cardStyle = [
+    styles.card,
+    { height: metrics.cardHeight },
+    !sideA.id && !sideB.id && styles.empty,
+    isNext && styles.next,
+    match?.state === 'live' && styles.live,
+    isTitleDecider && styles.titleDecider,
+  ];
+  const slots = (
+    <>
+      <Slot side={sideA} hasTrophy={isTitleDecider && sideA.isWinner} />
+      <View style={styles.separator} />
+      <Slot side={sideB} hasTrophy={isTitleDecider && sideB.isWinner} />
+    </>
+  );
+
+  return (
+    <>
+      <Row aria-hidden gap="xs" style={[styles.caption, { height: metrics.captionHeight }]}>
+        {status && <Chip {...status} />}
+        {hasCode && (
+          <SlotText variant="small" color="secondaryText" align="right" style={styles.code}>
+            {fixture.code}
+          </SlotText>
+        )}
+      </Row>
+      {match ? (
+        <Touchable
+          label={label}
+          onPress={() => navigation.navigate('Match', { matchId: match.id })}
+          style={cardStyle}
+        >
+          {slots}
+        </Touchable>
+      ) : (
+        <View accessible role="group" aria-label={label} style={cardStyle}>
+          {slots}
+        </View>
+      )}
+    </>
+  );
+});
+
+function SlotText(props) {
+  return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_BRACKET_FONT_SCALE} {...props} />;
+}
+
+function Slot({ side, hasTrophy }) {
+  const styles = useStyles();
+  const color = side.isContender ? 'text' : 'secondaryText';
+  return (
+    <Row gap="xs" style={styles.slot}>
+      {side.seed !== null && (
+        <SlotText variant="small" color="secondaryText" style={styles.seed}>
+          {side.seed}
+        </SlotText>
+      )}
+      <SlotText
+        variant={side.isContender ? 'captionStrong' : 'caption'}
+        color={side.isViewer ? 'primary' : color}
+        style={[styles.name, side.isWithdrawn && styles.withdrawn]}
+      >
+        {side.name}
+      </SlotText>
+      {hasTrophy && <Icon name="trophy" size={15} color="highlight" />}
+      {side.score !== null && (
+        <Figure size={20} color={side.isWinner ? 'success' : color}>
+          {side.score}
+        </Figure>
+      )}
+    </Row>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  caption: { alignItems: 'flex-end', paddingBottom: spacing.xs },
+  code: { flex: 1, paddingRight: spacing.xs, fontWeight: '400' },
+  card: {
+    borderRadius: radii.tile,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  empty: { borderStyle: 'dashed', backgroundColor: colors.background },
+  next: { borderColor: colors.primary },
+  live: { borderColor: colors.success, boxShadow: `0 0 8px ${withOpacity(colors.success, 0.3)}` },
+  titleDecider: { borderColor: colors.highlight },
+  separator: { height: 1, backgroundColor: colors.border },
+  slot: { flex: 1, paddingHorizontal: 9 },
+  seed: { minWidth: 13, flexShrink: 0, fontWeight: '400' },
+  name: { flex: 1 },
+  withdrawn: { textDecorationLine: 'line-through' },
+}));

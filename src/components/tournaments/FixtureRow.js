@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useFixtureMatch } from '../../hooks/useFixtureMatch';
+import { useProfileId } from '../../stores/authStore';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
+import { describeFixture, getFixtureSides, getFixtureStatus } from '../../utils/fixtures';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
+import { Figure } from '../ui/Figure';
+import { Touchable } from '../ui/Touchable';
+
+/** A fixture on one line, with the score between the names. It opens its match, if it has one. */
+export function FixtureRow({ fixture }) {
+  const navigation = useNavigation();
+  const profileId = useProfileId();
+  const match = useFixtureMatch(fixture);
+  const status = getFixtureStatus(fixture, match);
+  const [sideA, sideB] = getFixtureSides(fixture, match, profileId);
+
+  return (
+    <Touchable
+      label={describeFixture(fixture, match, profileId)}
+      isDisabled={!match}
+      onPress={() => navigation.navigate('Match', { matchId: match.id })}
+      style={styles.row}
+    >
+      <PlayerName side={sideA} align="right" />
+      <View style={styles.result}>
+        {sideA.score !== null && (
+          <Figure size={20}>
+            {sideA.score}–{sideB.score}
+          </Figure>
+        )}
+        {status && <Chip {...status} />}
+        {sideA.score === null && !status && <AppText color="secondaryText">v</AppText>}
+      </View>
+      <PlayerName side={sideB} align="left" />
+    </Touchable>
+  );
+}
+
+function PlayerName({ side, align }) {
+  const color = side.isContender ? 'text' : 'secondaryText';
+  return (
+    <AppText
+      variant={side.isContender ? 'captionStrong' : 'caption'}
+      color={side.isViewer ? 'primary' : color}
+      align={align}
+      numberOfLines={2}
+      style={[styles.name, side.isWithdrawn && styles.withdrawn]}
+    >
+      {side.name}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  result: { minWidth: 44, alignItems: 'center' },
+  name: { flex: 1 },
+  withdrawn: { textDecorationLine: 'line-through' },
+});

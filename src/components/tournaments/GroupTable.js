@@ -1,0 +1,162 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { FixtureRow } from './FixtureRow';
+import { useFixtureMatchStates } from '../../hooks/useFixtureMatch';
+import { createStylesHook } from '../../hooks/useTheme';
+import { useProfileId } from '../../stores/authStore';
+import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
+import { formatCount } from '../../utils/text';
+import { groupByRound } from '../../utils/tournamentTabs';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { LiveChip } from '../ui/Chip';
+import { Figure } from '../ui/Figure';
+import { Icon } from '../ui/Icon';
+import { Fill, Row } from '../ui/Layout';
+import { Touchable } from '../ui/Touchable';
+
+const COLUMN_HEADINGS = ['P', 'W', '+/−', 'Pts'];
+
+function formatDifference(difference) {
+  if (difference === 0) return '0';
+  return `${difference > 0 ? '+' : '−'}${Math.abs(difference)}`;
+}
+
+/** One group's standings with the qualification line, above its `fixtures`, which fold away. */
+export function GroupTable({ table, fixtures, isInitiallyExpanded }) {
+  const styles = useStyles();
+  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const hasLiveMatch = useFixtureMatchStates(fixtures).includes('live');
+  const decidedCount = fixtures.filter((fixture) => fixture.decision !== null).length;
+  const summary = `Matches · ${decidedCount} of ${fixtures.length} played`;
+
+  return (
+    <Card style={styles.card}>
+      <Row gap="xs" style={styles.heading}>
+        <Fill>
+          <AppText role="heading" variant="label">
+            Group {table.label}
+          </AppText>
+        </Fill>
+        {COLUMN_HEADINGS.map((heading) => (
+          <AppText
+            key={heading}
+            aria-hidden
+            variant="label"
+            color="secondaryText"
+            align="right"
+            maxFontSizeMultiplier={1.1}
+            style={styles.cell}
+          >
+            {heading}
+          </AppText>
+        ))}
+      </Row>
+      {table.rows.map((row, index) => (
+        <StandingRow
+          key={row.profile_id}
+          row={row}
+          rank={index + 1}
+          isFinal={table.is_final}
+          isFirstBelowLine={!row.is_qualifying && table.rows[index - 1]?.is_qualifying}
+        />
+      ))}
+      <Touchable
+        label={`Group ${table.label}: ${summary}`}
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        style={styles.row}
+      >
+        <Fill>
+          <AppText variant="captionStrong" color="secondaryText">
+            {summary}
+          </AppText>
+        </Fill>
+        {hasLiveMatch && !isExpanded && <LiveChip />}
+        <View style={isExpanded ? styles.chevronUp : styles.chevronDown}>
+          <Icon name="chevronRight" color="secondaryText" />
+        </View>
+      </Touchable>
+      {isExpanded &&
+        groupByRound(fixtures).map((round) => (
+          <View key={round.name} style={styles.round}>
+            <AppText variant="label" color="secondaryText" align="center">
+              {round.name}
+            </AppText>
+            {round.fixtures.map((fixture) => (
+              <FixtureRow key={fixture.id} fixture={fixture} />
+            ))}
+          </View>
+        ))}
+    </Card>
+  );
+}
+
+function StandingRow({ row, rank, isFinal, isFirstBelowLine }) {
+  const styles = useStyles();
+  const isViewer = row.profile_id === useProfileId();
+  const name = isViewer ? 'You' : row.display_name;
+  const nameColor = row.is_qualifying ? 'text' : 'secondaryText';
+  const difference = formatDifference(row.rack_difference);
+  const label = [
+    `${rank}. ${name}`,
+    formatCount(row.points, 'point'),
+    `played ${row.played}, won ${row.won}, rack difference ${difference}`,
+    row.is_qualifying && (isFinal ? 'qualified' : 'in a qualifying place'),
+    row.is_withdrawn && 'withdrawn',
+  ];
+
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={label.filter(Boolean).join(', ')}
+      style={[styles.row, isFirstBelowLine && styles.qualificationLine]}
+    >
+      <View style={[styles.marker, row.is_qualifying && styles.qualifying]} />
+      <Figure size={19} color="secondaryText" style={styles.rank}>
+        {rank}
+      </Figure>
+      <AppText
+        variant={row.is_qualifying ? 'bodyStrong' : 'body'}
+        color={isViewer ? 'primary' : nameColor}
+        numberOfLines={1}
+        style={[styles.name, row.is_withdrawn && styles.withdrawn]}
+      >
+        {name}
+      </AppText>
+      {[row.played, row.won, difference].map((value, index) => (
+        <Figure key={index} size={19} color="secondaryText" style={styles.cell}>
+          {value}
+        </Figure>
+      ))}
+      <Figure size={19} style={styles.cell}>
+        {row.points}
+      </Figure>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  card: { gap: 0, paddingVertical: 0 },
+  heading: { minHeight: 40 },
+  row: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  qualificationLine: { borderColor: colors.success },
+  marker: { width: 3, height: 22, borderRadius: radii.pill },
+  qualifying: { backgroundColor: colors.success },
+  rank: { minWidth: 16, textAlign: 'center' },
+  name: { flex: 1 },
+  withdrawn: { textDecorationLine: 'line-through' },
+  cell: { minWidth: 29, textAlign: 'right' },
+  chevronUp: { transform: [{ rotate: '-90deg' }] },
+  chevronDown: { transform: [{ rotate: '90deg' }] },
+  round: { paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { NextStepAction } from './NextStepAction';
+import { describeNextStep, joinDetails } from '../../utils/tournamentLabels';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+import { Row } from '../ui/Layout';
+import { RowText } from '../ui/RowText';
+import { Touchable } from '../ui/Touchable';
+
+/** `prompt` is an item of `useTournamentPrompts`. */
+export function TournamentPromptCard({ prompt }) {
+  const navigation = useNavigation();
+  const { title, subtitle } = describeNextStep(prompt);
+  const details = joinDetails(
+    prompt.name,
+    prompt.state === 'inviting' ? prompt.group_name : subtitle,
+  );
+  return (
+    <Card>
+      <Touchable
+        label={`${title}, ${details}`}
+        hitSlop={8}
+        onPress={() => navigation.navigate('Tournament', { tournamentId: prompt.id })}
+      >
+        <Row>
+          <IconCircle icon="tournament" tone="highlight" size={36} />
+          <RowText title={title} subtitle={details} />
+          <Icon name="chevronRight" color="secondaryText" />
+        </Row>
+      </Touchable>
+      <NextStepAction tournament={prompt} isCompact />
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { EntrantRow } from '../../components/tournaments/EntrantRow';
+import { Figure } from '../../components/ui/Figure';
+import { Icon } from '../../components/ui/Icon';
+import { formatCount } from '../../utils/text';
+import { describeRank, joinDetails } from '../../utils/tournamentLabels';
+
+const PODIUM_BY_RANK = {
+  1: { name: 'trophy', color: 'highlight' },
+  2: { name: 'medal', color: 'secondaryText' },
+  3: { name: 'medal', color: 'playerB' },
+};
+
+function describeRecord({ profile_id: profileId, is_withdrawn: isWithdrawn }, fixtures) {
+  const playedFixtures = fixtures.filter(
+    ({ decision, slot_a: slotA, slot_b: slotB }) =>
+      decision === 'played' && [slotA.profile_id, slotB.profile_id].includes(profileId),
+  );
+  const winCount = playedFixtures.filter((fixture) => fixture.winner_id === profileId).length;
+  return joinDetails(
+    formatCount(winCount, 'win'),
+    formatCount(playedFixtures.length - winCount, 'loss', 'losses'),
+    isWithdrawn && 'Withdrew',
+  );
+}
+
+/** A finished tournament's entrants by final rank. A row opens the player's stats. */
+export function Placings({ tournament: { group_id: groupId, entrants, fixtures } }) {
+  const navigation = useNavigation();
+  const rankedEntrants = entrants
+    .filter((entrant) => entrant.final_rank)
+    .sort((first, second) => first.final_rank - second.final_rank);
+
+  return (
+    <View>
+      {rankedEntrants.map((entrant, index) => {
+        const { profile_id: profileId, final_rank: rank } = entrant;
+        const record = describeRecord(entrant, fixtures);
+        return (
+          <EntrantRow
+            key={profileId}
+            index={index}
+            count={rankedEntrants.length}
+            entrant={entrant}
+            subtitle={record}
+            label={`${entrant.display_name}, ${describeRank(rank, entrants)}, ${record}`}
+            isDisabled={!entrant.is_member}
+            onPress={() => navigation.navigate('PlayerStats', { groupId, profileId })}
+            leading={
+              <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
+                {rank}
+              </Figure>
+            }
+          >
+            {PODIUM_BY_RANK[rank] && <Icon {...PODIUM_BY_RANK[rank]} size={22} />}
+          </EntrantRow>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ rank: { minWidth: 20, textAlign: 'center' } });

@@ -1,0 +1,82 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+
+import { TournamentCard } from '../../components/tournaments/TournamentCard';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { QueryBoundary } from '../../components/ui/QueryBoundary';
+import { Screen } from '../../components/ui/Screen';
+import { ScreenList } from '../../components/ui/ScreenList';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useTournaments } from '../../hooks/queries/tournaments';
+import { useCurrentGroup } from '../../hooks/useCurrentGroup';
+import { spacing } from '../../styles/tokens';
+
+const SKELETON_HEIGHTS = [132, 132, 114];
+
+const createSection = (heading, tournaments) =>
+  tournaments.length > 0 ? [{ id: heading, heading }, ...tournaments] : [];
+
+export function TournamentsScreen({ navigation }) {
+  const queryClient = useQueryClient();
+  const group = useCurrentGroup();
+  const activeQuery = useTournaments(group.id, { isActive: true });
+  const finishedQuery = useTournaments(group.id, { isActive: false });
+  const isAdmin = group.role === 'admin';
+  const openCreation = () => navigation.navigate('CreateTournament', { groupId: group.id });
+
+  const empty = (
+    <EmptyState
+      icon="tournament"
+      tone="highlight"
+      title="No tournaments yet"
+      message={
+        isAdmin
+          ? 'Pick a type and invite the players. Chalkup draws the bracket and keeps it up to date.'
+          : 'When an admin creates one, your invitation will appear here.'
+      }
+    >
+      {isAdmin && <Button label="Create a tournament" onPress={openCreation} />}
+    </EmptyState>
+  );
+
+  const renderList = (activeTournaments, finishedTournaments) => (
+    <ScreenList
+      data={[
+        ...createSection('Active', activeTournaments),
+        ...createSection('Finished', activeQuery.hasNextPage ? [] : finishedTournaments),
+      ]}
+      keyExtractor={(item) => item.id}
+      getItemType={(item) => (item.heading ? 'heading' : 'tournament')}
+      renderItem={({ item }) => (
+        <View style={styles.item}>
+          {item.heading ? (
+            <SectionTitle>{item.heading}</SectionTitle>
+          ) : (
+            <TournamentCard tournament={item} />
+          )}
+        </View>
+      )}
+      empty={empty}
+      pagedQuery={activeQuery.hasNextPage ? activeQuery : finishedQuery}
+      onRefresh={() => queryClient.invalidateQueries()}
+    />
+  );
+
+  return (
+    <Screen
+      title="Tournaments"
+      actions={isAdmin && <Button label="Create" icon="add" isCompact onPress={openCreation} />}
+    >
+      <QueryBoundary query={activeQuery} skeletonHeights={SKELETON_HEIGHTS}>
+        {(activeTournaments) => (
+          <QueryBoundary query={finishedQuery} skeletonHeights={SKELETON_HEIGHTS}>
+            {(finishedTournaments) => renderList(activeTournaments, finishedTournaments)}
+          </QueryBoundary>
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });

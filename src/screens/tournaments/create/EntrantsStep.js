@@ -1,0 +1,27 @@
+import { EntrantPicker } from '../EntrantPicker';
+
+/** Returns why the draft's entrant count is outside the server's `limits` for its type, or null. */
+export function findEntrantCountProblem({ entrant_ids: { length: count } }, limits) {
+  const { name, min_entrant_count: minCount, max_entrant_count: maxCount } = limits;
+  if (count < minCount) {
+    return `A ${name} needs at least ${minCount} players. Choose ${minCount - count} more.`;
+  }
+  if (count <= maxCount) return null;
+  const limit =
+    count > limits.club_max_entrant_count
+      ? `A ${name} takes at most ${maxCount} players.`
+      : `More than ${maxCount} players needs the group’s owner to have Club.`;
+  return `${limit} Remove ${count - maxCount}.`;
+}
+
+export function EntrantsStep({ header, draft, members, onChange }) {
+  return (
+    <EntrantPicker
+      header={header}
+      members={members}
+      format={draft.format}
+      selectedIds={draft.entrant_ids}
+      onChange={(entrantIds) => onChange('entrant_ids', entrantIds)}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { ChoiceRow } from '../../../components/ui/ChoiceRow';
+import { Dialog } from '../../../components/ui/Dialog';
+import { Monogram } from '../../../components/ui/Monogram';
+import { useMatchAction } from '../../../hooks/queries/matches';
+import { INLINE_ERRORS } from '../../../hooks/queries/queryClient';
+import { getFixtureSides } from '../../../utils/fixtures';
+import { ActionDialog } from '../../matches/ActionDialog';
+
+/** Confirms `match` for both players, at the revision that the admin saw. */
+export function ConfirmResultDialog({ fixture, match, onClose }) {
+  const [winner, loser] = getFixtureSides(fixture, match).sort(
+    (first, second) => second.score - first.score,
+  );
+  return (
+    <ActionDialog
+      match={match}
+      action="admin-confirm"
+      body={{ score_revision: match.score_revision }}
+      icon="success"
+      title="Confirm for both players?"
+      message={`${winner.name} beat ${loser.name} ${winner.score}–${loser.score}. The result counts straight away.`}
+      confirmLabel="Confirm result"
+      onClose={onClose}
+    />
+  );
+}
+
+/** Declares a Loss by Default and confirms it, so that the bracket moves on in one step. */
+export function NoShowDialog({ fixture, match, onClose }) {
+  const [loserId, setLoserId] = useState(null);
+  const defaultMutation = useMatchAction(match.id, 'default', { meta: INLINE_ERRORS });
+  const confirmMutation = useMatchAction(match.id, 'admin-confirm');
+
+  // If only the confirmation fails, the match is listed with its own Confirm button.
+  const confirmDefault = ({ score_revision }) =>
+    confirmMutation.mutate({ score_revision }, { onSettled: onClose });
+
+  return (
+    <Dialog
+      icon="lossByDefault"
+      title="Who loses by default?"
+      message="Their opponent wins the match straight away, and the default goes on their record."
+      confirmLabel="Loss by Default"
+      isDestructive
+      isConfirmDisabled={loserId === null}
+      isPending={defaultMutation.isPending || confirmMutation.isPending}
+      error={defaultMutation.error}
+      onConfirm={() => defaultMutation.mutate({ loser_id: loserId }, { onSuccess: confirmDefault })}
+      onCancel={onClose}
+    >
+      <View role="radiogroup" aria-label="Loser">
+        {[fixture.slot_a, fixture.slot_b].map(({ profile_id: profileId, label }, index) => (
+          <ChoiceRow
+            key={profileId}
+            index={index}
+            count={2}
+            leading={<Monogram id={profileId} name={label} />}
+            label={label}
+            isChecked={profileId === loserId}
+            onPress={() => setLoserId(profileId)}
+          />
+        ))}
+      </View>
+    </Dialog>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import { EntrantList } from './EntrantList';
+import { FixtureList } from './FixtureList';
+import { QueryBoundary } from '../../../components/ui/QueryBoundary';
+import { Screen } from '../../../components/ui/Screen';
+import { SearchField } from '../../../components/ui/SearchField';
+import { SegmentedTabs } from '../../../components/ui/SegmentedTabs';
+import { useTournament } from '../../../hooks/queries/tournaments';
+
+const TABS = [
+  { value: 'open', label: 'To play' },
+  { value: 'results', label: 'Results' },
+  { value: 'players', label: 'Players' },
+];
+
+/** Lets an admin run every match of a started tournament from one phone. */
+export function OrganiserScreen({ route }) {
+  const tournamentQuery = useTournament(route.params.tournamentId);
+  const [tab, setTab] = useState(tournamentQuery.data?.state === 'finished' ? 'results' : 'open');
+  const [searchText, setSearchText] = useState('');
+
+  const listProps = {
+    searchText,
+    onRefresh: tournamentQuery.refetch,
+    header: (
+      <>
+        <SegmentedTabs options={TABS} value={tab} onChange={setTab} />
+        <SearchField label="Find a player" value={searchText} onChange={setSearchText} />
+      </>
+    ),
+  };
+
+  return (
+    <Screen title="Organiser tools">
+      <QueryBoundary query={tournamentQuery} skeletonHeights={[46, 46, 140, 140]}>
+        {(tournament) =>
+          tab === 'players' ? (
+            <EntrantList tournament={tournament} {...listProps} />
+          ) : (
+            <FixtureList tournament={tournament} tab={tab} {...listProps} />
+          )
+        }
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+const STATUS_BY_MATCH_STATE = {
+  live: { label: 'LIVE', tone: 'success', hasDot: true },
+  awaiting_confirm: { label: 'To confirm', tone: 'highlight' },
+  disputed: { label: 'Disputed', tone: 'danger' },
+  void: { label: 'Void' },
+};
+const SCORED_MATCH_STATES = ['live', 'awaiting_confirm', 'disputed', 'confirmed'];
+
+/** Returns the props of the fixture's status chip, or null if it needs none. */
+export function getFixtureStatus(fixture, match) {
+  if (fixture.decision === 'walkover') return { label: 'Walkover' };
+  if (match?.state === 'confirmed' && match.by_default) return { label: 'By default' };
+  return STATUS_BY_MATCH_STATE[match?.state] ?? null;
+}
+
+/** Returns both slots as they are shown to `profileId`. `score` is null until the match starts. */
+export function getFixtureSides(fixture, match, profileId) {
+  const hasScore = SCORED_MATCH_STATES.includes(match?.state);
+  return ['a', 'b'].map((key) => {
+    const slot = fixture[`slot_${key}`];
+    const isPlayer = slot.state === 'player';
+    const isViewer = slot.profile_id === profileId;
+    const isWinner = isPlayer && slot.profile_id === fixture.winner_id;
+    return {
+      key,
+      id: slot.profile_id,
+      name: isViewer ? 'You' : slot.label,
+      seed: slot.seed,
+      score: hasScore ? match[`score_${key}`] : null,
+      isViewer,
+      isWinner,
+      isContender: isPlayer && (fixture.decision === null || isWinner),
+      isWithdrawn: slot.is_withdrawn,
+    };
+  });
+}
+
+/** Returns, for example, "Semi-final: Mia Wong 3, You 2, LIVE", for screen readers. */
+export function describeFixture(fixture, match, profileId) {
+  const sides = getFixtureSides(fixture, match, profileId);
+  const winner = sides.find((side) => side.isWinner);
+  const players =
+    sides[0].score === null
+      ? sides.map((side) => side.name).join(' v ')
+      : sides.map((side) => `${side.name} ${side.score}`).join(', ');
+  const details = [
+    players,
+    getFixtureStatus(fixture, match)?.label,
+    winner && `${winner.name} ${fixture.decision === 'bye' ? 'advanced' : 'won'}`,
+  ];
+  return `${fixture.label}: ${details.filter(Boolean).join(', ')}`;
+}
+
+export function describePairing(fixture) {
+  return `${fixture.slot_a.label} v ${fixture.slot_b.label}`;
+}
