@@ -6,4 +6,6 @@ from django.core.management import execute_from_command_line
 
 if __name__ == "__main__":
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+    # A migration or a rebuild can run one statement for minutes.
+    os.environ.setdefault("DATABASE_TIMEOUT_SECONDS", "0")
     execute_from_command_line(sys.argv)

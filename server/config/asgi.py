@@ -9,7 +9,8 @@ os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 http_application = get_asgi_application()
 
 from chalkup.api.consumers import websocket_urlpatterns  # noqa: E402
+from chalkup.api.request_logging import RequestLoggingMiddleware  # noqa: E402
 
-application = ProtocolTypeRouter(
-    {"http": http_application, "websocket": URLRouter(websocket_urlpatterns)}
+application = RequestLoggingMiddleware(
+    ProtocolTypeRouter({"http": http_application, "websocket": URLRouter(websocket_urlpatterns)})
 )

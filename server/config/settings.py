@@ -7,6 +7,8 @@ from typing import Any
 import environ
 from django.core.exceptions import ImproperlyConfigured
 
+from chalkup.core.database import TimeoutConnection
+
 env = environ.Env()
 
 for variable in ("SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "EMAIL_URL"):
@@ -45,14 +47,33 @@ SECURE_PROXY_SSL_HEADER = ("HTTP_X_FORWARDED_PROTO", "https")
 SECURE_SSL_REDIRECT = True
 SECURE_REDIRECT_EXEMPT = [r"^health$"]
 SECURE_HSTS_SECONDS = 365 * 24 * 60 * 60
+SECURE_HSTS_INCLUDE_SUBDOMAINS = True
+SECURE_HSTS_PRELOAD = True
+# The API serves no page to frame (W002) and reads no cookie that a forged request could use (W003).
+# Under ASGI, each of those two middlewares would add thread switches to every request.
+SILENCED_SYSTEM_CHECKS = ["security.W002", "security.W003"]
 DATA_UPLOAD_MAX_MEMORY_SIZE = 64 * 1024
 
+# The longest wait for one reply from PostgreSQL. 0, the default in `manage.py`, means no limit.
+DATABASE_TIMEOUT_SECONDS = env.int("DATABASE_TIMEOUT_SECONDS", default=5)
 DATABASES: dict[str, dict[str, Any]] = {"default": env.db("DATABASE_URL")}
 DATABASES["default"]["CONN_HEALTH_CHECKS"] = True
-DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
-    "min_size": 1,
-    "max_size": env.int("DATABASE_POOL_SIZE", default=10),
-    "timeout": 8,
+DATABASES["default"]["OPTIONS"] = {
+    "connect_timeout": 3,
+    # PostgreSQL then ends the statements, and releases the locks, of a client that has gone.
+    "options": (
+        f"-c statement_timeout={DATABASE_TIMEOUT_SECONDS}s "
+        f"-c idle_in_transaction_session_timeout={3 * DATABASE_TIMEOUT_SECONDS}s"
+    ),
+    **DATABASES["default"].get("OPTIONS", {}),
+    "pool": {
+        "connection_class": TimeoutConnection,
+        "min_size": 1,
+        "max_size": env.int("DATABASE_POOL_SIZE", default=10),
+        "timeout": 8,
+        # Caps the pool's exponential backoff, which would delay the recovery by minutes.
+        "reconnect_timeout": 3,
+    },
 }
 
 CACHES: dict[str, dict[str, Any]] = {
@@ -65,11 +86,15 @@ CACHES: dict[str, dict[str, Any]] = {
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
-        "BACKEND": "channels_redis.core.RedisChannelLayer",
-        # redis-py's default socket_timeout is shorter than the layer's blocking read, and its
-        # default pool has 100 connections.
+        "BACKEND": "chalkup.core.channel_layer.CancellableChannelLayer",
         "CONFIG": {
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1000}]
+            # redis-py's default socket_timeout is shorter than the layer's blocking read, and its
+            # default pool has 100 connections.
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1000}],
+            # All sockets of a process share one queue, which drops frames when it is full.
+            "capacity": 1000,
+            # Heartbeats renew a subscription. Those of a killed process expire after this time.
+            "group_expiry": 300,
         },
     }
 }
@@ -193,6 +218,13 @@ SPECTACULAR_SETTINGS = {
 LOGGING = {
     "version": 1,
     "disable_existing_loggers": False,
-    "handlers": {"console": {"class": "logging.StreamHandler"}},
+    "formatters": {"default": {"()": "chalkup.core.logs.LogFormatter"}},
+    "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "default"}},
     "root": {"handlers": ["console"], "level": "WARNING"},
+    "loggers": {
+        "chalkup": {"level": env.str("LOG_LEVEL", default="INFO").upper()},
+        "django": {"level": "WARNING"},
+        # Its warnings repeat the 4xx lines of `RequestLoggingMiddleware`.
+        "django.request": {"level": "ERROR"},
+    },
 }

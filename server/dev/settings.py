@@ -7,6 +7,7 @@ os.environ.setdefault("ALLOWED_HOSTS", "*")
 os.environ.setdefault("DATABASE_URL", "postgresql://localhost:5432/chalkup")
 os.environ.setdefault("REDIS_URL", "redis://localhost:6379/0")
 os.environ.setdefault("EMAIL_URL", "consolemail://")
+os.environ.setdefault("LOG_LEVEL", "WARNING")
 
 from config import settings as production_settings
 from config.settings import *  # noqa: F403

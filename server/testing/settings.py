@@ -11,6 +11,8 @@ redis_url = urlsplit(
 )
 redis_database_index = (int(redis_url.path.strip("/") or 0) + 1) % REDIS_DATABASE_COUNT
 os.environ["REDIS_URL"] = redis_url._replace(path=f"/{redis_database_index}").geturl()
+# A test holds one transaction open for as long as it runs.
+os.environ["DATABASE_TIMEOUT_SECONDS"] = "0"
 
 from dev.settings import *  # noqa: E402, F403
 

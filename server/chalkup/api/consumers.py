@@ -4,12 +4,20 @@ Every message from the client is a heartbeat. It repeats the access check and th
 which repairs both after a lost message or a Redis restart.
 """
 
-from typing import Any
+import asyncio
+import logging
+from collections.abc import Callable
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import suppress
+from typing import Any, TypeVar
 from uuid import UUID
 
-from channels.db import database_sync_to_async
+from asgiref.sync import sync_to_async
+from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
+from django.db import OperationalError, close_old_connections
 from django.urls import path, re_path
+from redis.exceptions import RedisError
 
 from chalkup.accounts.models import Profile
 from chalkup.accounts.tokens import find_device_token
@@ -26,8 +34,31 @@ from chalkup.matches.access import get_match_for_member
 from chalkup.matches.models import Match
 from chalkup.matches.serializers import MatchSerializer
 
+logger = logging.getLogger(__name__)
+
 BEARER_SUBPROTOCOL = "bearer"
 ACCESS_DENIED_CLOSE_CODE = 4403
+SERVICE_UNAVAILABLE_CLOSE_CODE = 4503
+# Shorter than the 5 seconds for which the app and Daphne wait for a handshake.
+HANDLER_TIMEOUT_SECONDS = 4
+BACKING_SERVICE_ERRORS = (OperationalError, RedisError, TimeoutError)
+
+Result = TypeVar("Result")
+
+# By default, all consumers of a process share one thread, and one slow query delays them all.
+database_executor = ThreadPoolExecutor(max_workers=4, thread_name_prefix="consumer-database")
+
+
+async def run_query(function: Callable[[], Result]) -> Result:
+    def call_and_release_connection() -> Result:
+        try:
+            return function()
+        finally:
+            close_old_connections()
+
+    return await sync_to_async(
+        call_and_release_connection, thread_sensitive=False, executor=database_executor
+    )()
 
 
 class AuthenticatedConsumer(AsyncWebsocketConsumer):
@@ -44,18 +75,34 @@ class AuthenticatedConsumer(AsyncWebsocketConsumer):
     def build_heartbeat_frame(self) -> str:
         return encode_frame("pong", {})
 
+    async def __call__(self, scope: Any, receive: Any, send: Any) -> None:
+        try:
+            await super().__call__(scope, receive, send)
+        except BACKING_SERVICE_ERRORS as error:
+            # The app polls while its socket is closed, which needs no Redis.
+            logger.warning("Closing the socket, because a backing service failed: %r", error)
+            await self.close(SERVICE_UNAVAILABLE_CLOSE_CODE)
+
+        # After a failure here, the subscriptions end at the channel layer's `group_expiry`.
+        with suppress(*BACKING_SERVICE_ERRORS):
+            async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
+                await self.set_topics(frozenset())
+
+    async def dispatch(self, message: dict[str, Any]) -> None:
+        # The base method switches threads for every frame to close old database connections, which
+        # `run_query` already does.
+        async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
+            await getattr(self, get_handler_name(message))(message)
+
     async def connect(self) -> None:
         # Subscribing before the first read means that no change falls between the two.
         if await self.update_subscriptions():
             await self.accept(BEARER_SUBPROTOCOL)
-            await self.send(await database_sync_to_async(self.build_initial_frame)())
+            await self.send(await run_query(self.build_initial_frame))
 
     async def receive(self, text_data: str | None = None, bytes_data: bytes | None = None) -> None:
         if await self.update_subscriptions():
             await self.send(self.build_heartbeat_frame())
-
-    async def disconnect(self, code: int) -> None:
-        await self.set_topics(frozenset())
 
     async def forward_frame(self, message: dict[str, str]) -> None:
         # A frame can already be queued for this consumer when its subscription ends.
@@ -67,7 +114,7 @@ class AuthenticatedConsumer(AsyncWebsocketConsumer):
 
     async def update_subscriptions(self) -> bool:
         """Subscribe to the permitted topics. Close the socket and return False if there is none."""
-        await self.set_topics(await database_sync_to_async(self.list_permitted_topics)())
+        await self.set_topics(await run_query(self.list_permitted_topics))
         if not self.topics:
             await self.close(ACCESS_DENIED_CLOSE_CODE)
         return bool(self.topics)

@@ -1,4 +1,4 @@
-"""Messages to WebSocket consumers, sent when the current transaction commits.
+"""Messages to WebSocket consumers and Celery, sent when the current transaction commits.
 
 Delivery is at most once, and a failure is logged without failing the request. Clients detect a
 lost frame through the heartbeat.
@@ -6,6 +6,8 @@ lost frame through the heartbeat.
 
 import asyncio
 import json
+import logging
+from collections.abc import Callable
 from typing import Any
 from uuid import UUID
 
@@ -13,9 +15,19 @@ from asgiref.sync import async_to_sync
 from channels.layers import channel_layers
 from django.core.serializers.json import DjangoJSONEncoder
 from django.db import transaction
+from kombu.exceptions import OperationalError as BrokerOperationalError
+from redis.exceptions import RedisError
+
+from chalkup.core.circuit_breaker import CircuitBreaker
+
+logger = logging.getLogger(__name__)
 
 # Bounds the delay that a Redis which never replies adds to a request.
-PUBLISH_TIMEOUT_SECONDS = 0.5
+PUBLISH_TIMEOUT_SECONDS = 1
+
+# A request holds its database connection while it publishes. If every request waited for the
+# timeout, a Redis that never replies would exhaust the pool.
+redis_circuit_breaker = CircuitBreaker(open_seconds=PUBLISH_TIMEOUT_SECONDS)
 
 
 def get_match_topic(match_id: UUID) -> str:
@@ -48,6 +60,18 @@ def publish_access_change(profile_id: UUID) -> None:
     _send_on_commit([get_access_topic(profile_id)], {"type": "recheck.access"})
 
 
+def publish_on_commit(publish: Callable[[], object]) -> None:
+    """Call `publish`, which writes to Redis, after the commit, unless Redis has just failed."""
+
+    def publish_or_log() -> None:
+        try:
+            redis_circuit_breaker.call(publish)
+        except (RedisError, BrokerOperationalError, TimeoutError) as error:
+            logger.error("Publishing to Redis failed: %r", error)
+
+    transaction.on_commit(publish_or_log, robust=True)
+
+
 def _send_on_commit(topics: list[str], message: dict[str, str]) -> None:
     async def send_message() -> None:
         channel_layer = channel_layers["default"]
@@ -55,4 +79,4 @@ def _send_on_commit(topics: list[str], message: dict[str, str]) -> None:
             for topic in topics:
                 await channel_layer.group_send(topic, {**message, "topic": topic})
 
-    transaction.on_commit(lambda: async_to_sync(send_message)(), robust=True)
+    publish_on_commit(lambda: async_to_sync(send_message)())

@@ -1,9 +1,7 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db import transaction
-
-from chalkup.core.publishing import get_profile_topic, publish_frame
+from chalkup.core.publishing import get_profile_topic, publish_frame, publish_on_commit
 from chalkup.notifications.models import TYPE_BY_MESSAGE_KEY, MessageKey, Notification
 from chalkup.notifications.tasks import deliver_notifications
 
@@ -36,7 +34,7 @@ def send_notifications(notifications: list[Notification]) -> None:
         return
     Notification.objects.bulk_create(notifications)
     notification_ids = [str(notification.id) for notification in notifications]
-    transaction.on_commit(lambda: deliver_notifications.delay(notification_ids), robust=True)
+    publish_on_commit(lambda: deliver_notifications.delay(notification_ids))
 
 
 def mark_notifications_read(*, profile_id: UUID, ref_id: UUID | None = None) -> None:

@@ -34,10 +34,7 @@ async def channel_layer(settings, monkeypatch):
     """Give the test a Redis channel layer of its own, bound to its event loop."""
     # On a busy machine, the production timeout would drop frames.
     monkeypatch.setattr("chalkup.core.publishing.PUBLISH_TIMEOUT_SECONDS", TIMEOUT_SECONDS)
-    # With a `socket_timeout`, redis-py calls `asyncio.wait_for`, which on Python 3.11 can lose the
-    # cancellation that ends a consumer. Daphne cancels such a consumer again after 10 seconds.
-    config = {"hosts": [{"address": settings.REDIS_URL, "socket_timeout": None}]}
-    settings.CHANNEL_LAYERS = {"default": {**settings.CHANNEL_LAYERS["default"], "CONFIG": config}}
+    settings.CHANNEL_LAYERS = dict(settings.CHANNEL_LAYERS)
     yield
     await channel_layers["default"].close_pools()
 

@@ -1,4 +1,8 @@
+import os
 import runpy
+import secrets
+import subprocess
+import sys
 
 import pytest
 from django.core.exceptions import ImproperlyConfigured
@@ -55,6 +59,20 @@ def test_plain_http_is_redirected(load_production_settings, settings):
     settings.SECURE_SSL_REDIRECT = load_production_settings()["SECURE_SSL_REDIRECT"]
 
     assert create_client().get("/profile")["Location"] == "https://testserver/profile"
+
+
+def test_deployment_check_is_clean(settings):
+    environment = {
+        **os.environ,
+        "DJANGO_SETTINGS_MODULE": "config.settings",
+        "SECRET_KEY": secrets.token_urlsafe(50),
+        "ALLOWED_HOSTS": "api.example.com",
+    }
+    command = [sys.executable, "manage.py", "check", "--deploy", "--fail-level", "WARNING"]
+
+    result = subprocess.run(command, cwd=settings.BASE_DIR, env=environment, capture_output=True)
+
+    assert result.returncode == 0, result.stderr.decode()
 
 
 def test_every_scheduled_name_is_a_registered_task(load_production_settings):

@@ -5,6 +5,7 @@ import socket
 import pytest
 from kombu.exceptions import OperationalError
 
+from chalkup.core.circuit_breaker import CircuitBreaker
 from testing.api import post_join, post_rack
 from testing.clients import create_client, get_error
 from testing.matches import start_match
@@ -27,6 +28,9 @@ def redis_socket(settings, monkeypatch):
             "default": {**settings.CHANNEL_LAYERS["default"], "CONFIG": {"hosts": [url]}}
         }
         monkeypatch.setattr("celery.app.task.Task.apply_async", raise_broker_error)
+        monkeypatch.setattr(
+            "chalkup.core.publishing.redis_circuit_breaker", CircuitBreaker(open_seconds=0)
+        )
         yield server_socket
 
 
