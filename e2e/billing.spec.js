@@ -24,7 +24,7 @@ test('a purchase returns to New match, where the request then succeeds', async (
 });
 
 for (const [outcome, message] of [
-  ['Refuse', 'The purchase didn’t go through'],
+  ['Refuse', 'Purchase failed'],
   ['Cancel', 'Purchase cancelled'],
   ['Leave pending', 'Purchase pending'],
 ]) {

@@ -6,7 +6,7 @@ test('paywall', async ({ openPhone }) => {
   await expect(phone.getByText('0 of 3 free matches left')).toBeVisible();
   await capture(phone, 'subscription-paywall');
 
-  await phone.getByRole('button', { name: 'Restore purchases' }).scrollIntoViewIfNeeded();
+  await phone.getByText('A group’s limits follow').scrollIntoViewIfNeeded();
   await capture(phone, 'subscription-comparison');
 
   for (const [outcome, name] of [

@@ -9,7 +9,7 @@ import { createStylesHook } from '../../../hooks/useTheme';
 import { getTint } from '../../../styles/themes';
 import { spacing } from '../../../styles/tokens';
 
-const TAGLINES = { player: 'Play without limits', club: 'Run a bigger group' };
+const TAGLINES = { player: 'Unlimited play', club: 'For bigger groups' };
 
 /** The paid plans, each with the store's price once `offers` has it. */
 export function PlanPicker({ offers, selectedPlanId, onSelect }) {

@@ -41,7 +41,7 @@ function ManageButton() {
         trailingIcon="externalLink"
         onPress={() => billing.manageSubscription().then(() => syncEntitlement())}
       />
-      <Hint>This is your plan. Change or cancel it in the store.</Hint>
+      <Hint>Change or cancel it in the store.</Hint>
     </>
   );
 }

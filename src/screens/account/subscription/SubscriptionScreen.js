@@ -9,7 +9,7 @@ import { PurchaseFooter } from './PurchaseFooter';
 import { usePurchaseFlow } from './usePurchaseFlow';
 import { Button } from '../../../components/ui/Button';
 import { Hint } from '../../../components/ui/Hint';
-import { Column, Row } from '../../../components/ui/Layout';
+import { Row } from '../../../components/ui/Layout';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../../components/ui/Screen';
 import { LEGAL_LINKS } from '../../../config/environment';
@@ -60,6 +60,7 @@ function PlanChooser({ plans, profile, reason }) {
   return (
     <Screen
       title={TITLE}
+      actions={<Button label="Restore" accessibilityLabel="Restore purchases" variant="text" isCompact isDisabled={flow.isPurchasing} isPending={flow.isRestoring} onPress={flow.restorePurchases} />}
       footer={
         <PurchaseFooter profile={profile} planId={planId} offersQuery={offersQuery} flow={flow} />
       }
@@ -73,16 +74,7 @@ function PlanChooser({ plans, profile, reason }) {
           selectedPlanId={planId}
           reason={reason}
         />
-        <Hint>The owner’s plan sets a group’s member and entrant limits.</Hint>
-        <Column gap="xs">
-          <Button
-            label="Restore purchases"
-            variant="secondary"
-            isCompact
-            isDisabled={flow.isPurchasing}
-            isPending={flow.isRestoring}
-            onPress={flow.restorePurchases}
-          />
+        <Hint>A group’s limits follow its owner’s plan.</Hint>
           <Row gap="xs" style={styles.links}>
             {LEGAL_LINKS.map(({ label, url }) => (
               <Button
@@ -94,7 +86,6 @@ function PlanChooser({ plans, profile, reason }) {
               />
             ))}
           </Row>
-        </Column>
       </ScreenContent>
     </Screen>
   );

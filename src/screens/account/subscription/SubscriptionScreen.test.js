@@ -1,8 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 
 import { buildBilling, buildEntitlement, buildPlanRefusal, PLANS } from '../../../../test/billing';
 import { buildProfile } from '../../../../test/fixtures';
 import { advanceTime, buildError, emitFrame, renderApp, server } from '../../../../test/renderApp';
+
+jest.mock('../../../config/environment', () => ({
+  ...jest.requireActual('../../../config/environment'),
+  LEGAL_LINKS: [{ label: 'Terms of use', url: 'https://example.com/terms' }],
+}));
 
 const FREE_PROFILE = buildProfile({ plan: 'free', free_matches_left: 1 });
 const SUBSCRIPTION = { store: 'app_store', expires_at: '2027-02-10T12:00:00Z', will_renew: true };
@@ -62,6 +68,14 @@ test.each([
   expect(screen.getByRole('button', { name: action })).toBeEnabled();
 });
 
+test('a legal link opens its configured address', async () => {
+  await renderScreen();
+
+  await pressButton('Terms of use');
+
+  expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/terms');
+});
+
 test('a purchase sends the store’s proof, and no plan, to the server', async () => {
   grantPlanOnPurchase('player');
   await renderScreen();
@@ -74,7 +88,7 @@ test('a purchase sends the store’s proof, and no plan, to the server', async (
 test.each([
   ['Purchase cancelled', async () => ({ status: 'cancelled', entitlement: null })],
   ['Purchase pending', async () => ({ status: 'pending', entitlement: null })],
-  ['The purchase didn’t go through', () => Promise.reject(new Error('Declined'))],
+  ['Purchase failed', () => Promise.reject(new Error('Declined'))],
 ])('"%s" keeps the free plan', async (message, purchase) => {
   await renderScreen({ purchase });
 

@@ -18,13 +18,13 @@ const NOTICES = {
   },
   refused: {
     ...ERROR_STYLE,
-    title: 'The purchase didn’t go through',
+    title: 'Purchase failed',
     message: 'Your plan hasn’t changed. Check your payment method and try again.',
   },
   unverified: {
     icon: 'clock',
     title: 'We couldn’t confirm your purchase yet',
-    message: 'It’s safe with the store. Tap Restore purchases in a moment.',
+    message: 'It’s safe with the store. Tap Restore in a moment.',
   },
   scheduled: {
     icon: 'clock',
