@@ -1,5 +1,5 @@
+import { ExportButton } from './ExportButton';
 import { LeaderboardTable } from './LeaderboardTable';
-import { ExportButton } from '../../components/account/ExportButton';
 import { IconButton } from '../../components/ui/IconButton';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../components/ui/Screen';

@@ -1,7 +1,6 @@
 import pytest
 
-from config import settings as production_settings
-from testing.clients import create_client, get_error
+from testing.clients import create_client
 from testing.factories import add_member
 from testing.matches import finish_and_confirm_match, start_match
 

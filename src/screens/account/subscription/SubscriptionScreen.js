@@ -60,7 +60,17 @@ function PlanChooser({ plans, profile, reason }) {
   return (
     <Screen
       title={TITLE}
-      actions={<Button label="Restore" accessibilityLabel="Restore purchases" variant="text" isCompact isDisabled={flow.isPurchasing} isPending={flow.isRestoring} onPress={flow.restorePurchases} />}
+      actions={
+        <Button
+          label="Restore"
+          accessibilityLabel="Restore purchases"
+          variant="text"
+          isCompact
+          isDisabled={flow.isPurchasing}
+          isPending={flow.isRestoring}
+          onPress={flow.restorePurchases}
+        />
+      }
       footer={
         <PurchaseFooter profile={profile} planId={planId} offersQuery={offersQuery} flow={flow} />
       }
@@ -75,17 +85,17 @@ function PlanChooser({ plans, profile, reason }) {
           reason={reason}
         />
         <Hint>A group’s limits follow its owner’s plan.</Hint>
-          <Row gap="xs" style={styles.links}>
-            {LEGAL_LINKS.map(({ label, url }) => (
-              <Button
-                key={label}
-                label={label}
-                variant="text"
-                isCompact
-                onPress={() => Linking.openURL(url)}
-              />
-            ))}
-          </Row>
+        <Row gap="xs" style={styles.links}>
+          {LEGAL_LINKS.map(({ label, url }) => (
+            <Button
+              key={label}
+              label={label}
+              variant="text"
+              isCompact
+              onPress={() => Linking.openURL(url)}
+            />
+          ))}
+        </Row>
       </ScreenContent>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { ActivityIndicator } from 'react-native';
 
+import { IconButton } from '../../components/ui/IconButton';
 import { useExportStandings } from '../../hooks/queries/exports';
 import { useIsSlow } from '../../hooks/useIsSlow';
 import { useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE } from '../../styles/tokens';
-import { IconButton } from '../ui/IconButton';
 
 /** Shares the leaderboard of `format` as a CSV file. Without Club, it opens the paywall. */
 export function ExportButton({ groupId, format }) {
