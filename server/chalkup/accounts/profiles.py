@@ -1,8 +1,6 @@
 from collections.abc import Iterable
 from uuid import UUID
 
-from django.db import transaction
-
 from chalkup.accounts.models import Profile
 from chalkup.core.errors import NotFoundError
 
@@ -22,12 +20,4 @@ def lock_active_profile(profile_id: UUID) -> Profile:
 
 def get_or_create_profile(*, email: str, auth_subject: str) -> Profile:
     profile, _ = Profile.objects.get_or_create(email=email, defaults={"auth_subject": auth_subject})
-    return profile
-
-
-@transaction.atomic
-def rename_profile(*, profile: Profile, display_name: str) -> Profile:
-    profile = lock_active_profile(profile.id)
-    profile.display_name = display_name
-    profile.save(update_fields=["display_name"])
     return profile

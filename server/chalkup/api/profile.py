@@ -8,12 +8,12 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chalkup.accounts.models import DISPLAY_NAME_MAX_LENGTH, DISPLAY_NAME_MIN_LENGTH, Plan, Profile
-from chalkup.accounts.profiles import rename_profile
 from chalkup.api.base import ApiView
 from chalkup.billing.selectors import find_current_subscription
 from chalkup.core.serializers import NameField, Serializer
 from chalkup.matches.services.allowance import count_free_matches_left
 from chalkup.workflows.account_deletion import delete_account
+from chalkup.workflows.profile_renaming import rename_profile
 
 
 class SubscriptionSerializer(Serializer):

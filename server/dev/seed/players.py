@@ -2,8 +2,8 @@ from dataclasses import dataclass
 
 from chalkup.accounts.identities import ProviderCredentials, sign_in_with_provider
 from chalkup.accounts.models import Plan, Profile
-from chalkup.accounts.profiles import rename_profile
 from chalkup.billing.services import record_purchase
+from chalkup.workflows.profile_renaming import rename_profile
 
 
 @dataclass(frozen=True)

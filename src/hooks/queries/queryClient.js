@@ -1,9 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { MutationCache, QueryClient } from '@tanstack/react-query';
+import { MutationCache } from '@tanstack/react-query';
 
 import { showErrorToast } from '../../services/toast';
 import { useAuthStore } from '../../stores/authStore';
+import { LiveQueryClient } from './LiveQueryClient';
 
 const STALE_TIME_MS = 30_000;
 
@@ -22,7 +23,7 @@ export const persistOptions = {
 };
 
 export function createQueryClient() {
-  return new QueryClient({
+  return new LiveQueryClient({
     mutationCache: new MutationCache({
       onError(error, variables, context, mutation) {
         // `usePaywall` answers this refusal.

@@ -7,10 +7,10 @@ import pytest
 from django.core.files.storage import default_storage
 from django.utils import timezone
 
-from chalkup.accounts.profiles import rename_profile
 from chalkup.exports.models import Export
 from chalkup.exports.tasks import delete_expired_exports
 from chalkup.groups.services.members import update_member
+from chalkup.workflows.profile_renaming import rename_profile
 from testing.clients import create_client, get_error
 from testing.factories import add_member, create_test_group
 from testing.matches import add_rack, finish_and_confirm_match, start_match
