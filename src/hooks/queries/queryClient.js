@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { MutationCache } from '@tanstack/react-query';
 
+import { LiveQueryClient } from './LiveQueryClient';
 import { showErrorToast } from '../../services/toast';
 import { useAuthStore } from '../../stores/authStore';
-import { LiveQueryClient } from './LiveQueryClient';
 
 const STALE_TIME_MS = 30_000;
 
