@@ -1,6 +1,8 @@
 import { Asset } from 'expo-asset';
 import { BackHandler } from 'react-native';
 
+import { useAuthStore } from '../src/stores/authStore';
+
 /** Supplies what react-native-web lacks. */
 export function setUpBrowserPreview() {
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
@@ -11,6 +13,11 @@ export function setUpBrowserPreview() {
     require('@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm'),
   );
   require('@lottiefiles/dotlottie-react').setWasmUrl(wasmAsset.uri);
+
+  // The address bar would otherwise reopen the last screen at the next sign-in.
+  useAuthStore.subscribe((state, previousState) => {
+    if (previousState.token && !state.token) history.replaceState(null, '', '/');
+  });
 
   // Fields draw their own focus border, as on a phone.
   const style = document.createElement('style');

@@ -4,7 +4,9 @@ import { Platform } from 'react-native';
 
 import { browserFileSharing } from './browserFileSharing';
 import { setUpBrowserPreview } from './browserPreview';
+import { consoleCrashReporter } from './crashReporter';
 import { fakeBilling, FakeStoreDialog } from './fakeBilling';
+import { createFakePush } from './fakePush';
 import { devSignInProvider } from './signInProvider';
 import { App } from '../src/App';
 import { fileSharing } from '../src/services/fileSharing';
@@ -16,9 +18,14 @@ const apiUrl = `http://${apiHost}:${process.env.EXPO_PUBLIC_API_PORT ?? 8000}`;
 
 const services = {
   billing: fakeBilling,
+  crashReporter: consoleCrashReporter,
   fileSharing: isBrowser ? browserFileSharing : fileSharing,
+  push: createFakePush(),
   signInProviders: [devSignInProvider],
 };
+
+// For the browser's console and React Native DevTools.
+globalThis.emitPush = services.push.emit;
 
 if (isBrowser) setUpBrowserPreview();
 registerRootComponent(() => (

@@ -30,11 +30,12 @@ export function App({ apiUrl, services }) {
       getToken: () => useAuthStore.getState().token,
       onUnauthorized: endSession,
       onReachabilityChange: setServerReachable,
+      crashReporter: services.crashReporter,
     });
     const stores = [useAuthStore, usePreferencesStore];
     Promise.all(stores.map((store) => store.persist.rehydrate())).then(() => setIsRestored(true));
     return watchConnectivity();
-  }, [apiUrl]);
+  }, [apiUrl, services]);
 
   if (!isRestored || !(areFontsLoaded || fontError)) return null;
   return (

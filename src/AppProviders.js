@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { connectQueryClient, persistOptions } from './hooks/queries/queryClient';
 import { ServicesContext } from './hooks/useServices';
@@ -20,7 +21,7 @@ export function AppProviders({ queryClient, services, children }) {
           <ThemeContext value={theme}>
             <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
               <StatusBar style={theme.isDark ? 'light' : 'dark'} />
-              {children}
+              <ErrorBoundary>{children}</ErrorBoundary>
               <ToastHost />
             </PersistQueryClientProvider>
           </ThemeContext>

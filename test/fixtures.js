@@ -97,3 +97,22 @@ export function buildMatch({ racks = [], target = 3, ...overrides } = {}) {
     ...overrides,
   };
 }
+
+/** Returns Priya's unread, unanswered request to Sam. */
+export function buildNotification(overrides) {
+  return {
+    id: 'notification',
+    type: 'match_request',
+    message_key: 'match_requested',
+    ref_id: 'match',
+    group_id: 'thursday',
+    group_name: 'Thursday Pool',
+    read: false,
+    created_at: '2026-01-01T19:00:00Z',
+    actor: PRIYA,
+    match: buildMatch(),
+    tournament: null,
+    outcome: 'pending',
+    ...overrides,
+  };
+}

@@ -50,6 +50,7 @@ export async function createQueueHarness({ target = 3 } = {}) {
     baseUrl: 'http://api.test',
     getToken: () => 'token',
     onUnauthorized: () => {},
+    crashReporter: { reportFailedRequest: () => {} },
     onReachabilityChange: () => {},
   });
   useNetworkStore.setState({ isConnected: true });

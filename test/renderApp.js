@@ -9,12 +9,15 @@ import { configureApiClient, httpClient } from '../src/api/client';
 import { AppProviders } from '../src/AppProviders';
 import { createQueryClient } from '../src/hooks/queries/queryClient';
 import { RootNavigator } from '../src/navigation/RootNavigator';
+import { createSocketPush } from '../src/services/push';
 import { endSession, useAuthStore } from '../src/stores/authStore';
 import { setServerReachable, useNetworkStore } from '../src/stores/networkStore';
 import { usePreferencesStore } from '../src/stores/preferencesStore';
 
 /** The API's stand-in. Registering a route again replaces its default reply. */
 export const server = new MockAdapter(httpClient);
+
+export const crashReporter = { reportError: jest.fn(), reportFailedRequest: jest.fn() };
 
 beforeEach(() => {
   jest.useFakeTimers();
@@ -44,6 +47,7 @@ export async function renderApp({ path = '', profileId = 'sam', services } = {})
     getToken: () => useAuthStore.getState().token,
     onUnauthorized: endSession,
     onReachabilityChange: setServerReachable,
+    crashReporter,
   });
   useAuthStore.setState({ token: profileId && 'token', profileId });
   jest.spyOn(Linking, 'getInitialURL').mockResolvedValue(`chalkup://${path}`);
@@ -51,7 +55,13 @@ export async function renderApp({ path = '', profileId = 'sam', services } = {})
   render(
     <AppProviders
       queryClient={createQueryClient()}
-      services={{ billing: buildBilling(), signInProviders: [], ...services }}
+      services={{
+        billing: buildBilling(),
+        crashReporter,
+        push: createSocketPush(),
+        signInProviders: [],
+        ...services,
+      }}
     >
       <RootNavigator />
     </AppProviders>,

@@ -36,6 +36,7 @@ let configuration;
  *   getToken: () => string | null,
  *   onUnauthorized: () => void,
  *   onReachabilityChange: (isReachable: boolean) => void,
+ *   crashReporter: import('../services/crashReporter').CrashReporter,
  * }} newConfiguration
  */
 export function configureApiClient(newConfiguration) {
@@ -54,7 +55,7 @@ export function getApiConfiguration() {
  * @throws {ApiError}
  */
 export async function sendRequest(method, url, options) {
-  const { baseUrl, getToken, onUnauthorized, onReachabilityChange } = configuration;
+  const { baseUrl, getToken, onUnauthorized, onReachabilityChange, crashReporter } = configuration;
   const token = getToken();
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   try {
@@ -71,7 +72,9 @@ export async function sendRequest(method, url, options) {
     onReachabilityChange(Boolean(response));
     // A late refusal of an earlier token must not end the current session.
     if (response?.status === 401 && token === getToken()) onUnauthorized();
-    throw new ApiError(response);
+    const error = new ApiError(response);
+    crashReporter.reportFailedRequest({ method, url, status: error.status, code: error.code });
+    throw error;
   }
 }
 

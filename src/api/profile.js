@@ -14,3 +14,8 @@ export function getProfile() {
 export function updateProfile(data) {
   return sendRequest('PATCH', '/profile', { data });
 }
+
+/** @returns {Promise<void>} */
+export function deleteProfile() {
+  return sendRequest('DELETE', '/profile');
+}

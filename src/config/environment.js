@@ -14,3 +14,6 @@ export const GOOGLE_CLIENT_IDS = {
   webClientId: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
   iosClientId: process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID,
 };
+
+/** Crash reports are off when it is not set. */
+export const SENTRY_DSN = process.env.EXPO_PUBLIC_SENTRY_DSN;

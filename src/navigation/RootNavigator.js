@@ -1,10 +1,16 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useIsRestoring } from '@tanstack/react-query';
 
-import { linking } from './linking';
+import { NotificationListener } from './NotificationListener';
 import { SignedInStack } from './SignedInStack';
+import { useLinking } from './useLinking';
+import { useNeedsDisplayName } from '../hooks/queries/profile';
 import { useMatchSession } from '../hooks/useMatchSession';
 import { useTheme } from '../hooks/useTheme';
 import { SignInScreen } from '../screens/auth/SignInScreen';
@@ -24,21 +30,29 @@ function createNavigationTheme({ isDark, colors }) {
 
 export function RootNavigator({ onReady }) {
   const theme = useTheme();
+  const navigationRef = useNavigationContainerRef();
   const profileId = useProfileId();
+  const needsDisplayName = useNeedsDisplayName();
+  const isOnboarded = profileId !== null && !needsDisplayName;
+  const linking = useLinking(isOnboarded);
   const isMatchStoreLoaded = useMatchSession(profileId);
   const isRestoringQueries = useIsRestoring();
   if (isRestoringQueries || (profileId && !isMatchStoreLoaded)) return null;
 
   return (
     <NavigationContainer
+      // The container reads its initial link only when it mounts.
+      key={isOnboarded}
+      ref={navigationRef}
       theme={createNavigationTheme(theme)}
-      linking={profileId ? linking : undefined}
+      linking={linking}
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
       <BottomSheetModalProvider>
         {profileId ? <SignedInStack /> : <SignedOutStack />}
       </BottomSheetModalProvider>
+      {isOnboarded && <NotificationListener navigationRef={navigationRef} />}
     </NavigationContainer>
   );
 }

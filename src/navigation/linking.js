@@ -7,6 +7,10 @@ export const linking = {
     initialRouteName: 'Home',
     screens: {
       Home: '',
+      Notifications: 'notifications',
+      Settings: 'settings',
+      Guide: 'settings/guide',
+      DeleteAccount: 'settings/delete-account',
       Subscription: 'subscription',
       CreateGroup: 'create-group',
       JoinGroup: 'join/:code?',

@@ -62,9 +62,9 @@ export function closeMatchStore() {
 }
 
 /** Empties the store and deletes the stored record, unsent racks included. */
-export function deleteMatchStore() {
+export function deleteMatchStore(profileId) {
   return enqueueStorageTask(async () => {
-    await AsyncStorage.removeItem(getStorageKey(useMatchStore.getState().profileId));
+    await AsyncStorage.removeItem(getStorageKey(profileId));
     useMatchStore.setState(EMPTY_STATE);
   });
 }

@@ -19,6 +19,10 @@ export function formatDeadline(timestamp) {
   return format(timestamp, "EEEE 'at' HH:mm");
 }
 
+export function formatDate(timestamp) {
+  return format(timestamp, 'd MMMM yyyy');
+}
+
 export function formatDateTime(timestamp) {
   return format(timestamp, "d MMMM yyyy 'at' HH:mm");
 }

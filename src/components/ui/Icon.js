@@ -24,6 +24,7 @@ const GLYPH_BY_NAME = {
   crown: 'crown',
   delete: 'trash-can-outline',
   dispute: 'scale-balance',
+  document: 'file-document-outline',
   edit: 'pencil-outline',
   email: 'email-outline',
   error: 'alert-circle-outline',

@@ -7,7 +7,7 @@ import {
   signInWithProvider,
   verifySignInCode,
 } from '../../api/auth';
-import { endSession, startSession } from '../../stores/authStore';
+import { endSession, startSession, useProfileId } from '../../stores/authStore';
 import { deleteMatchStore } from '../../stores/matchStore';
 import { useServices } from '../useServices';
 import { PROFILE_KEY } from './profile';
@@ -53,9 +53,10 @@ export function useSignInWithProvider() {
 }
 
 export function useSignOut() {
+  const profileId = useProfileId();
   return useMutation({
     async mutationFn() {
-      await deleteMatchStore();
+      await deleteMatchStore(profileId);
       // Signing out works offline too: a token that is not revoked expires on the server.
       revokeToken().catch(() => {});
       endSession();

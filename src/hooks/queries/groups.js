@@ -1,7 +1,16 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { INLINE_ERRORS, PERSISTED_QUERY } from './queryClient';
-import { createGroup, joinGroup, listGroups } from '../../api/groups';
+import {
+  createGroup,
+  joinGroup,
+  listGroups,
+  regenerateJoinCode,
+  renameGroup,
+  transferOwnership,
+} from '../../api/groups';
+import { removeMember } from '../../api/members';
+import { useProfileId } from '../../stores/authStore';
 
 export const GROUP_LIST_KEY = ['groups'];
 
@@ -48,4 +57,45 @@ export function useCreateGroup() {
 
 export function useJoinGroup() {
   return useAddGroupMutation(joinGroup);
+}
+
+function useUpdateGroupMutation(mutationFn) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    meta: INLINE_ERRORS,
+    onSuccess(updatedGroup) {
+      queryClient.setQueryData(GROUP_LIST_KEY, (groups) =>
+        groups.map((group) => (group.id === updatedGroup.id ? updatedGroup : group)),
+      );
+      invalidateGroup(queryClient, updatedGroup.id);
+    },
+  });
+}
+
+export function useRenameGroup(groupId) {
+  return useUpdateGroupMutation((data) => renameGroup(groupId, data));
+}
+
+export function useRegenerateJoinCode(groupId) {
+  return useUpdateGroupMutation(() => regenerateJoinCode(groupId));
+}
+
+export function useTransferOwnership(groupId) {
+  return useUpdateGroupMutation((data) => transferOwnership(groupId, data));
+}
+
+export function useLeaveGroup(groupId) {
+  const queryClient = useQueryClient();
+  const profileId = useProfileId();
+  return useMutation({
+    mutationFn: () => removeMember(groupId, profileId),
+    meta: INLINE_ERRORS,
+    onSuccess() {
+      queryClient.setQueryData(GROUP_LIST_KEY, (groups) =>
+        groups.filter(({ id }) => id !== groupId),
+      );
+      queryClient.removeQueries({ queryKey: getGroupKey(groupId) });
+    },
+  });
 }

@@ -1,17 +1,49 @@
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getGroupKey } from './groups';
-import { PERSISTED_QUERY } from './queryClient';
-import { listMembers } from '../../api/members';
+import { getGroupKey, invalidateGroup } from './groups';
+import { INLINE_ERRORS, PERSISTED_QUERY } from './queryClient';
+import { regenerateJoinCode } from '../../api/groups';
+import { listMembers, removeMember, updateMember } from '../../api/members';
+
+const getMembersKey = (groupId) => getGroupKey(groupId, 'members');
 
 const sortByName = (members) =>
   [...members].sort((first, second) => first.display_name.localeCompare(second.display_name));
 
 export function useMembers(groupId) {
   return useQuery({
-    queryKey: getGroupKey(groupId, 'members'),
+    queryKey: getMembersKey(groupId),
     queryFn: () => listMembers(groupId),
     select: sortByName,
     ...PERSISTED_QUERY,
+  });
+}
+
+export function useUpdateMember(groupId, profileId, options) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (data) => updateMember(groupId, profileId, data),
+    // Quick changes to one member reach the server in order.
+    scope: { id: `member.${profileId}` },
+    onSuccess(updatedMember) {
+      queryClient.setQueryData(getMembersKey(groupId), (members) =>
+        members.map((member) => (member.profile_id === profileId ? updatedMember : member)),
+      );
+      invalidateGroup(queryClient, groupId);
+    },
+    ...options,
+  });
+}
+
+export function useRemoveMember(groupId, profileId) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    async mutationFn({ shouldChangeCode }) {
+      // In this order, the removed member has no moment in which the old code readmits them.
+      if (shouldChangeCode) await regenerateJoinCode(groupId);
+      await removeMember(groupId, profileId);
+    },
+    meta: INLINE_ERRORS,
+    onSettled: () => invalidateGroup(queryClient, groupId),
   });
 }

@@ -1,12 +1,19 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { INLINE_ERRORS, PERSISTED_QUERY } from './queryClient';
-import { getProfile, updateProfile } from '../../api/profile';
+import { deleteProfile, getProfile, updateProfile } from '../../api/profile';
+import { endSession, useProfileId } from '../../stores/authStore';
+import { deleteMatchStore } from '../../stores/matchStore';
 
 export const PROFILE_KEY = ['profile'];
 
 export function useProfile() {
-  return useQuery({ queryKey: PROFILE_KEY, queryFn: getProfile, ...PERSISTED_QUERY });
+  const enabled = useProfileId() !== null;
+  return useQuery({ queryKey: PROFILE_KEY, queryFn: getProfile, enabled, ...PERSISTED_QUERY });
+}
+
+export function useNeedsDisplayName() {
+  return useProfile().data?.display_name === '';
 }
 
 export function useUpdateProfile() {
@@ -18,5 +25,17 @@ export function useUpdateProfile() {
       queryClient.setQueryData(PROFILE_KEY, profile);
       queryClient.invalidateQueries();
     },
+  });
+}
+
+export function useDeleteAccount() {
+  const profileId = useProfileId();
+  return useMutation({
+    async mutationFn() {
+      await deleteProfile();
+      await deleteMatchStore(profileId);
+      endSession();
+    },
+    meta: INLINE_ERRORS,
   });
 }

@@ -4,6 +4,7 @@ import { GroupHero } from './GroupHero';
 import { LiveMatchCard } from '../../components/matches/LiveMatchCard';
 import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
 import { MatchRow } from '../../components/matches/MatchRow';
+import { NotificationsButton } from '../../components/notifications/NotificationsButton';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
@@ -46,7 +47,7 @@ export function MatchesScreen({ navigation }) {
   );
 
   return (
-    <Screen title={group.name}>
+    <Screen title={group.name} actions={<NotificationsButton />}>
       <ScreenList
         data={recentMatches}
         keyExtractor={(match) => match.id}

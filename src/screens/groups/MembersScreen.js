@@ -1,34 +1,84 @@
-import { CardRow } from '../../components/ui/Card';
-import { Chip } from '../../components/ui/Chip';
-import { Monogram } from '../../components/ui/Monogram';
-import { QueryBoundary } from '../../components/ui/QueryBoundary';
-import { RowText } from '../../components/ui/RowText';
+import { useState } from 'react';
+
+import { InviteHero } from './InviteHero';
+import { GroupMenu } from './members/GroupMenu';
+import { MemberMenu } from './members/MemberMenu';
+import { MemberRow } from './members/MemberRow';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
+import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenList } from '../../components/ui/ScreenList';
+import { SearchField } from '../../components/ui/SearchField';
+import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useMembers } from '../../hooks/queries/members';
 import { useCurrentGroup } from '../../hooks/useCurrentGroup';
+import { formatCount, matchesSearch } from '../../utils/text';
 
 export function MembersScreen() {
   const group = useCurrentGroup();
   const membersQuery = useMembers(group.id);
+  const [searchText, setSearchText] = useState('');
+  const [isGroupMenuOpen, setIsGroupMenuOpen] = useState(false);
+  const [selectedMemberId, setSelectedMemberId] = useState(null);
+
+  const members = membersQuery.data ?? [];
+  const listedMembers = members.filter((member) => matchesSearch(member.display_name, searchText));
+  const selectedMember = members.find((member) => member.profile_id === selectedMemberId);
+  const isAdmin = group.role === 'admin';
+
+  const header = (
+    <>
+      <InviteHero group={group} />
+      <SectionTitle>{formatCount(group.member_count, 'member')}</SectionTitle>
+      <SearchField label="Search members" value={searchText} onChange={setSearchText} />
+    </>
+  );
+
+  const empty = membersQuery.data ? (
+    <EmptyState icon="search" title="Nobody by that name" message="Check the spelling.">
+      <Button label="Clear search" variant="secondary" onPress={() => setSearchText('')} />
+    </EmptyState>
+  ) : (
+    <QueryPlaceholder query={membersQuery} skeletonHeights={[58, 58, 58, 58]} />
+  );
+
   return (
-    <Screen title="Members">
-      <QueryBoundary query={membersQuery} skeletonHeights={[58, 58, 58, 58]}>
-        {(members) => (
-          <ScreenList
-            data={members}
-            keyExtractor={(member) => member.profile_id}
-            renderItem={({ item, index }) => (
-              <CardRow index={index} count={members.length}>
-                <Monogram id={item.profile_id} name={item.display_name} />
-                <RowText title={item.display_name} />
-                {item.role === 'admin' && <Chip label="Admin" tone="primary" />}
-              </CardRow>
-            )}
-            onRefresh={membersQuery.refetch}
+    <Screen
+      title="Members"
+      actions={
+        <IconButton
+          icon="settings"
+          label="Group settings"
+          onPress={() => setIsGroupMenuOpen(true)}
+        />
+      }
+    >
+      <ScreenList
+        data={listedMembers}
+        keyExtractor={(member) => member.profile_id}
+        renderItem={({ item, index }) => (
+          <MemberRow
+            group={group}
+            member={item}
+            index={index}
+            count={listedMembers.length}
+            onManage={isAdmin ? () => setSelectedMemberId(item.profile_id) : undefined}
           />
         )}
-      </QueryBoundary>
+        header={header}
+        empty={empty}
+        onRefresh={membersQuery.refetch}
+      />
+      {isGroupMenuOpen && <GroupMenu group={group} onClose={() => setIsGroupMenuOpen(false)} />}
+      {isAdmin && selectedMember && (
+        <MemberMenu
+          group={group}
+          member={selectedMember}
+          onClose={() => setSelectedMemberId(null)}
+        />
+      )}
     </Screen>
   );
 }

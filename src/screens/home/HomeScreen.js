@@ -6,6 +6,7 @@ import { LiveMatchHero } from './LiveMatchHero';
 import { ProfileButton } from './ProfileButton';
 import { WelcomeCard } from './WelcomeCard';
 import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
+import { NotificationsButton } from '../../components/notifications/NotificationsButton';
 import { TournamentPromptCard } from '../../components/tournaments/TournamentPromptCard';
 import { AppText } from '../../components/ui/AppText';
 import { Button, ButtonRow } from '../../components/ui/Button';
@@ -31,7 +32,16 @@ export function HomeScreen() {
   );
 
   return (
-    <Screen title={title} hasBackButton={false} actions={<ProfileButton />}>
+    <Screen
+      title={title}
+      hasBackButton={false}
+      actions={
+        <>
+          <NotificationsButton />
+          <ProfileButton />
+        </>
+      }
+    >
       <QueryBoundary query={groupsQuery}>
         {(groups) => (
           <ScreenContent onRefresh={() => queryClient.invalidateQueries()}>

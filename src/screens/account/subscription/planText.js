@@ -1,6 +1,5 @@
-import { format } from 'date-fns/format';
-
 import { PLAN_NAMES } from '../../../config/plans';
+import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 
 const PERIOD_UNITS = { D: 'day', W: 'week', M: 'month', Y: 'year' };
@@ -72,6 +71,6 @@ export function describeCurrentPlan({ plan, subscription }) {
   if (plan === 'free') return { title, subtitle: 'Try Chalkup, then subscribe to keep playing.' };
   if (!subscription) return { title };
 
-  const date = format(subscription.expires_at, 'd MMMM yyyy');
+  const date = formatDate(subscription.expires_at);
   return { title, subtitle: subscription.will_renew ? `Renews on ${date}` : `Ends on ${date}` };
 }

@@ -1,0 +1,69 @@
+import { capture, expect, test } from '../support';
+import { API_URL } from '../support/environment';
+import { getButton } from '../support/scoreboard';
+
+async function openMembers({ api, openPhone }, email) {
+  const player = await api.signIn(email);
+  const group = await api.findGroup(player, 'Thursday Pool');
+  const phone = await openPhone(player, { path: `/groups/${group.id}/members` });
+  await expect(phone.getByText('Ava Cole')).toBeVisible();
+  return phone;
+}
+
+/** Captures the dialog that `option` opens from the sheet of `menu`. */
+async function captureDialog(phone, { menu, option, name }) {
+  await getButton(phone, menu).tap();
+  await getButton(phone, option).tap();
+  await expect(getButton(phone, 'Cancel')).toBeVisible();
+  await capture(phone, name);
+  await getButton(phone, 'Cancel').tap();
+}
+
+async function captureSheet(phone, { menu, name }) {
+  await getButton(phone, menu).tap();
+  await expect(phone.getByRole('dialog')).toBeInViewport();
+  await capture(phone, name);
+  await getButton(phone, 'Close').tap({ position: { x: 8, y: 8 } });
+  await expect(phone.getByRole('dialog')).toBeHidden();
+}
+
+test('Members as the owner', async ({ api, openPhone }) => {
+  const phone = await openMembers({ api, openPhone }, 'sam@example.com');
+  await capture(phone, 'members');
+  await captureSheet(phone, { menu: 'Invite', name: 'members-invite' });
+
+  const groupMenu = { menu: 'Group settings' };
+  await captureSheet(phone, { ...groupMenu, name: 'members-group-settings' });
+  await captureDialog(phone, { ...groupMenu, option: 'Rename group', name: 'members-rename' });
+  await captureDialog(phone, {
+    ...groupMenu,
+    option: 'Regenerate join code',
+    name: 'members-code',
+  });
+
+  await phone.getByRole('searchbox').fill('raj');
+  const menu = 'Manage Raj Patel';
+  await captureSheet(phone, { menu, name: 'members-manage' });
+  await captureDialog(phone, { menu, option: 'Promote to admin', name: 'members-promote' });
+  await captureDialog(phone, { menu, option: 'Transfer ownership', name: 'members-transfer' });
+  await captureDialog(phone, { menu, option: 'Remove from group', name: 'members-remove' });
+
+  await phone.getByRole('searchbox').fill('Ronnie');
+  await capture(phone, 'members-no-results');
+});
+
+test('Members as a member', async ({ api, openPhone }) => {
+  const phone = await openMembers({ api, openPhone }, 'priya@example.com');
+  await capture(phone, 'members-as-member');
+  const menu = 'Group settings';
+  await captureDialog(phone, { menu, option: 'Leave group', name: 'members-leave' });
+});
+
+test('Members after a failure', async ({ api, openPhone }) => {
+  const { group, players } = await api.createGroupWithPlayers();
+  const phone = await openPhone(players[0], { path: 'about:blank' });
+  await phone.route(`${API_URL}/groups/*/members`, (route) => route.abort());
+  await phone.goto(`/groups/${group.id}/members`);
+  await expect(getButton(phone, 'Retry')).toBeVisible();
+  await capture(phone, 'members-error');
+});

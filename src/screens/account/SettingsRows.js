@@ -1,0 +1,30 @@
+import { View } from 'react-native';
+
+import { CardRow } from '../../components/ui/Card';
+import { Icon } from '../../components/ui/Icon';
+import { IconCircle } from '../../components/ui/IconCircle';
+import { RowText } from '../../components/ui/RowText';
+
+/** One card of `rows`, each `{icon, tone, title, subtitle}`. A row with `onPress` is a control. */
+export function SettingsRows({ rows }) {
+  return (
+    <View>
+      {rows.map(({ icon, tone, title, subtitle, isLink, onPress }, index) => {
+        const controlProps = onPress && {
+          role: isLink ? 'link' : 'button',
+          label: [title, subtitle].filter(Boolean).join(', '),
+          onPress,
+        };
+        return (
+          <CardRow key={title} index={index} count={rows.length} {...controlProps}>
+            <IconCircle icon={icon} tone={tone} size={36} />
+            <RowText title={title} subtitle={subtitle} numberOfLines={0} />
+            {onPress && (
+              <Icon name={isLink ? 'externalLink' : 'chevronRight'} color="secondaryText" />
+            )}
+          </CardRow>
+        );
+      })}
+    </View>
+  );
+}

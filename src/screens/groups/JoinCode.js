@@ -1,0 +1,20 @@
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../components/ui/AppText';
+import { Figure } from '../../components/ui/Figure';
+import { formatJoinCode } from '../../utils/joinCodes';
+
+export function JoinCode({ code, size, align }) {
+  return (
+    <View>
+      <AppText variant="label" color="secondaryText" align={align}>
+        Join code
+      </AppText>
+      <Figure size={size} selectable style={[styles.code, { textAlign: align }]}>
+        {formatJoinCode(code)}
+      </Figure>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ code: { letterSpacing: 3 } });

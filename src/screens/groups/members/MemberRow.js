@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { getRoleLabel, RoleChip } from './RoleChip';
+import { CardRow } from '../../../components/ui/Card';
+import { Icon } from '../../../components/ui/Icon';
+import { Monogram } from '../../../components/ui/Monogram';
+import { RowText } from '../../../components/ui/RowText';
+import { Touchable } from '../../../components/ui/Touchable';
+import { FORMAT_IDS, FORMATS } from '../../../config/formats';
+import { useProfileId } from '../../../stores/authStore';
+import { MIN_TOUCH_SIZE, spacing } from '../../../styles/tokens';
+
+function describeFormats(allowedFormats) {
+  const excludedFormats = FORMAT_IDS.filter((format) => !allowedFormats.includes(format));
+  const joinLabels = (formats) => formats.map((format) => FORMATS[format].shortLabel).join(', ');
+  if (excludedFormats.length === 0) return 'All formats';
+  if (allowedFormats.length === 0) return 'No formats';
+  return excludedFormats.length < allowedFormats.length
+    ? `All but ${joinLabels(excludedFormats)}`
+    : `Only ${joinLabels(allowedFormats)}`;
+}
+
+/** Opens the member's stats. With `onManage` it also has the admin's button. */
+export function MemberRow({ group, member, index, count, onManage }) {
+  const navigation = useNavigation();
+  const { profile_id: profileId, display_name: name } = member;
+  const isSelf = profileId === useProfileId();
+  const subtitle = `${isSelf ? 'You · ' : ''}${describeFormats(member.allowed_formats)}`;
+
+  return (
+    <CardRow index={index} count={count} style={styles.row}>
+      <Touchable
+        label={[name, getRoleLabel(group, member), subtitle].join(', ')}
+        accessibilityHint="Opens their stats"
+        onPress={() => navigation.navigate('PlayerStats', { groupId: group.id, profileId })}
+        style={[styles.summary, !onManage && styles.fullWidthSummary]}
+      >
+        <Monogram id={profileId} name={name} />
+        <RowText title={name} subtitle={subtitle} />
+        <RoleChip group={group} member={member} />
+        {!onManage && <Icon name="chevronRight" color="secondaryText" />}
+      </Touchable>
+      {onManage && (
+        <Touchable label={`Manage ${name}`} onPress={onManage} style={styles.manageButton}>
+          <Icon name="more" size={24} color="secondaryText" />
+        </Touchable>
+      )}
+    </CardRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch', gap: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: 14,
+    paddingVertical: spacing.sm,
+  },
+  fullWidthSummary: { paddingRight: spacing.md },
+  manageButton: {
+    width: MIN_TOUCH_SIZE + spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});
