@@ -32,7 +32,7 @@ from chalkup.core.publishing import (
 from chalkup.groups.selectors import list_group_ids, list_memberships
 from chalkup.matches.access import get_match_for_member
 from chalkup.matches.models import Match
-from chalkup.matches.serializers import MatchSerializer
+from chalkup.matches.serializers import serialize_match
 
 logger = logging.getLogger(__name__)
 
@@ -161,7 +161,7 @@ class MatchConsumer(AuthenticatedConsumer):
 
     def build_initial_frame(self) -> str:
         match = get_match_for_member(match_id=self.match_id, profile=self.profile)
-        return encode_frame("match", MatchSerializer(match).data)
+        return encode_frame("match", serialize_match(match))
 
     def build_heartbeat_frame(self) -> str:
         return encode_frame("pong", {"revision": self.revision})

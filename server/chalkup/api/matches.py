@@ -14,7 +14,7 @@ from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
 from chalkup.matches.access import get_match_for_member
 from chalkup.matches.models import DISPUTE_REASON_MAX_LENGTH, Match
-from chalkup.matches.serializers import MatchSerializer
+from chalkup.matches.serializers import MatchSerializer, serialize_match
 from chalkup.matches.services.disputes import dispute_match
 from chalkup.matches.services.requests import (
     abandon_match,
@@ -56,14 +56,14 @@ class MatchListView(ApiView):
     )
     def post(self, request: Request) -> Response:
         match = request_match(profile=self.profile, **self.validate_body(CreateMatchSerializer))
-        return Response(MatchSerializer(match).data, status=HTTPStatus.CREATED)
+        return Response(serialize_match(match), status=HTTPStatus.CREATED)
 
 
 class MatchView(ApiView):
     @extend_schema(operation_id="get_match", responses=MatchSerializer)
     def get(self, request: Request, match_id: UUID) -> Response:
         match = get_match_for_member(match_id=match_id, profile=self.profile)
-        return Response(MatchSerializer(match).data)
+        return Response(serialize_match(match))
 
 
 def build_action_route(
@@ -80,7 +80,7 @@ def build_action_route(
         def post(self, request: Request, match_id: UUID) -> Response:
             body: dict[str, Any] = self.validate_body(body_serializer) if body_serializer else {}
             match = service(match_id=match_id, profile=self.profile, **body)
-            return Response(MatchSerializer(match).data)
+            return Response(serialize_match(match))
 
     return path(f"matches/<uuid:match_id>/{action}", MatchActionView.as_view())
 

@@ -9,7 +9,7 @@ from rest_framework.response import Response
 from chalkup.api.base import ApiView
 from chalkup.core.serializers import Serializer
 from chalkup.matches.models import CLIENT_ID_MAX_LENGTH, RackKind
-from chalkup.matches.serializers import MatchSerializer
+from chalkup.matches.serializers import MatchSerializer, serialize_match
 from chalkup.matches.services.scoring import declare_default, record_rack, remove_default, undo_rack
 
 
@@ -40,7 +40,7 @@ class RackListView(ApiView):
     def post(self, request: Request, match_id: UUID) -> Response:
         body = self.validate_body(RecordRackSerializer)
         match = record_rack(match_id=match_id, profile=self.profile, **body)
-        return Response(MatchSerializer(match).data)
+        return Response(serialize_match(match))
 
 
 class LastRackView(ApiView):
@@ -52,7 +52,7 @@ class LastRackView(ApiView):
     def delete(self, request: Request, match_id: UUID) -> Response:
         query = self.validate_query(UndoRackQuerySerializer)
         match = undo_rack(match_id=match_id, profile=self.profile, **query)
-        return Response(MatchSerializer(match).data)
+        return Response(serialize_match(match))
 
 
 class DefaultView(ApiView):
@@ -62,12 +62,12 @@ class DefaultView(ApiView):
     def post(self, request: Request, match_id: UUID) -> Response:
         body = self.validate_body(DeclareDefaultSerializer)
         match = declare_default(match_id=match_id, profile=self.profile, **body)
-        return Response(MatchSerializer(match).data)
+        return Response(serialize_match(match))
 
     @extend_schema(operation_id="remove_default", responses={200: MatchSerializer})
     def delete(self, request: Request, match_id: UUID) -> Response:
         match = remove_default(match_id=match_id, profile=self.profile)
-        return Response(MatchSerializer(match).data)
+        return Response(serialize_match(match))
 
 
 urlpatterns = [

@@ -27,7 +27,7 @@ PUBLISH_TIMEOUT_SECONDS = 1
 
 # A request holds its database connection while it publishes. If every request waited for the
 # timeout, a Redis that never replies would exhaust the pool.
-redis_circuit_breaker = CircuitBreaker(open_seconds=PUBLISH_TIMEOUT_SECONDS)
+redis_circuit_breaker = CircuitBreaker(timeout_seconds=PUBLISH_TIMEOUT_SECONDS)
 
 
 def get_match_topic(match_id: UUID) -> str:

@@ -90,6 +90,14 @@ class MatchSerializer(Serializer):
         return _describe_rack(match, rack_by_undo_time[max(rack_by_undo_time)])
 
 
+# DRF copies every field for each new serializer instance, which takes longer than the output does.
+_match_serializer = MatchSerializer()
+
+
+def serialize_match(match: Match) -> dict[str, Any]:
+    return _match_serializer.to_representation(match)
+
+
 def _describe_player(match: Match, profile_id: UUID) -> dict[str, Any]:
     membership = match.membership_by_profile_id[profile_id]
     return {

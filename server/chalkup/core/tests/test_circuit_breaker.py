@@ -7,36 +7,51 @@ from chalkup.core.circuit_breaker import CircuitBreaker
 
 @pytest.fixture
 def breaker():
-    """A breaker that opened at time 0, for 5 seconds."""
-    breaker = CircuitBreaker(open_seconds=5, clock=Mock(return_value=0))
-    with pytest.raises(TimeoutError):
-        breaker.call(Mock(side_effect=TimeoutError))
-    return breaker
+    return CircuitBreaker(timeout_seconds=5, clock=Mock(return_value=0))
 
 
-def test_open_breaker_skips_calls(breaker):
+def fail_call(breaker, *, duration_seconds):
+    def raise_error():
+        breaker.clock.return_value += duration_seconds
+        raise ConnectionError
+
+    with pytest.raises(ConnectionError):
+        breaker.call(raise_error)
+
+
+def is_call_skipped(breaker):
     function = Mock()
-    breaker.clock.return_value = 4
-
     breaker.call(function)
+    return not function.called
 
-    function.assert_not_called()
+
+def test_calls_are_skipped_after_a_timeout(breaker):
+    fail_call(breaker, duration_seconds=5)
+    breaker.clock.return_value += 4
+
+    assert is_call_skipped(breaker)
+
+
+def test_immediate_failure_skips_no_call(breaker):
+    fail_call(breaker, duration_seconds=0)
+
+    assert not is_call_skipped(breaker)
 
 
 def test_other_calls_are_skipped_during_the_trial_call(breaker):
-    concurrent_function = Mock()
-    breaker.clock.return_value = 5
+    concurrent_results = []
+    fail_call(breaker, duration_seconds=5)
+    breaker.clock.return_value += 5
 
-    breaker.call(lambda: breaker.call(concurrent_function))
+    breaker.call(lambda: concurrent_results.append(is_call_skipped(breaker)))
 
-    concurrent_function.assert_not_called()
+    assert concurrent_results == [True]
 
 
-def test_successful_trial_call_closes_the_breaker(breaker):
-    function = Mock()
-    breaker.clock.return_value = 5
+def test_calls_resume_after_a_successful_trial_call(breaker):
+    fail_call(breaker, duration_seconds=5)
+    breaker.clock.return_value += 5
 
-    breaker.call(function)
-    breaker.call(function)
+    breaker.call(Mock())
 
-    assert function.call_count == 2
+    assert not is_call_skipped(breaker)

@@ -29,7 +29,7 @@ def redis_socket(settings, monkeypatch):
         }
         monkeypatch.setattr("celery.app.task.Task.apply_async", raise_broker_error)
         monkeypatch.setattr(
-            "chalkup.core.publishing.redis_circuit_breaker", CircuitBreaker(open_seconds=0)
+            "chalkup.core.publishing.redis_circuit_breaker", CircuitBreaker(timeout_seconds=0)
         )
         yield server_socket
 

@@ -8,7 +8,7 @@ from chalkup.accounts.models import Profile
 from chalkup.core.publishing import get_group_topic, get_match_topic, publish_frame
 from chalkup.matches.errors import InvalidMatchStateError
 from chalkup.matches.models import AdminAction, CloseReason, Match, MatchState
-from chalkup.matches.serializers import MatchSerializer
+from chalkup.matches.serializers import serialize_match
 from chalkup.notifications.models import MessageKey
 from chalkup.notifications.services import build_notifications, send_notifications
 
@@ -28,7 +28,7 @@ def save_and_publish_match(match: Match) -> None:
     publish_frame(
         topics=[get_match_topic(match.id), get_group_topic(match.group_id)],
         frame_type="match",
-        data=MatchSerializer(match).data,
+        data=serialize_match(match),
     )
 
 
