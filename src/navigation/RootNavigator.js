@@ -9,6 +9,7 @@ import { useIsRestoring } from '@tanstack/react-query';
 
 import { NotificationListener } from './NotificationListener';
 import { SignedInStack } from './SignedInStack';
+import { useAcceptedRequests } from './useAcceptedRequests';
 import { useLinking } from './useLinking';
 import { useNeedsDisplayName } from '../hooks/queries/profile';
 import { useMatchSession } from '../hooks/useMatchSession';
@@ -37,6 +38,7 @@ export function RootNavigator({ onReady }) {
   const linking = useLinking(isOnboarded);
   const isMatchStoreLoaded = useMatchSession(profileId);
   const isRestoringQueries = useIsRestoring();
+  useAcceptedRequests(navigationRef);
   if (isRestoringQueries || (profileId && !isMatchStoreLoaded)) return null;
 
   return (
