@@ -12,6 +12,18 @@ from testing.clients import create_client
 from testing.factories import ProfileFactory
 
 REQUIRED_VARIABLES = ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "EMAIL_URL"]
+OUTSIDE_SERVICE_VARIABLES = [
+    "GOOGLE_CLIENT_IDS",
+    "APPLE_SIGN_IN_KEY_ID",
+    "APPLE_SIGN_IN_PRIVATE_KEY",
+    "APPLE_TEAM_ID",
+    "APPLE_BUNDLE_ID",
+    "APP_STORE_KEY_ID",
+    "APP_STORE_PRIVATE_KEY",
+    "APP_STORE_ISSUER_ID",
+    "GOOGLE_PLAY_SERVICE_ACCOUNT",
+    "ANDROID_PACKAGE_NAME",
+]
 
 
 @pytest.fixture
@@ -80,3 +92,16 @@ def test_every_scheduled_name_is_a_registered_task(load_production_settings):
     task_names = [entry["task"] for entry in schedule.values()]
 
     assert [import_string(name).name for name in task_names] == task_names
+
+
+def test_documented_variables_enable_every_provider_and_store(
+    load_production_settings, monkeypatch
+):
+    for variable in OUTSIDE_SERVICE_VARIABLES:
+        monkeypatch.setenv(variable, "value")
+
+    loaded_settings = load_production_settings()
+
+    paths = {**loaded_settings["IDENTITY_PROVIDERS"], **loaded_settings["BILLING_STORES"]}
+    enabled_names = [name for name, path in paths.items() if callable(import_string(path))]
+    assert enabled_names == ["google", "apple", "app_store", "google_play"]
