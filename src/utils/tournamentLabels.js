@@ -65,7 +65,7 @@ export function describeNextStep(tournament) {
 
   switch (kind) {
     case 'invited':
-      return { title: 'You’re invited', subtitle: describeAnswers(tournament) };
+      return { title: 'You’re invited', subtitle: 'Accept to be in the draw' };
     case 'wait_for_start':
       return { title: 'You’re in', subtitle: 'The draw is made when an admin presses Start' };
     case 'play':

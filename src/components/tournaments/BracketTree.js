@@ -66,7 +66,6 @@ export function BracketTree({ tournament, columns, metrics, scrollX, page }) {
       onScroll={({ nativeEvent }) =>
         changeAnchor(Math.round(nativeEvent.contentOffset.x / metrics.columnPitch))
       }
-      style={styles.scrollView}
     >
       <View style={[styles.canvas, { width: metrics.contentWidth, height }]}>
         <Animated.View
@@ -99,7 +98,6 @@ export function BracketTree({ tournament, columns, metrics, scrollX, page }) {
 }
 
 const styles = StyleSheet.create({
-  scrollView: { flexGrow: 0 },
   canvas: { overflow: 'hidden' },
   node: { position: 'absolute' },
 });

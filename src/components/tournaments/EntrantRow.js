@@ -1,14 +1,21 @@
+import { StyleSheet } from 'react-native';
+
 import { useProfileId } from '../../stores/authStore';
 import { CardRow } from '../ui/Card';
+import { Figure } from '../ui/Figure';
 import { Monogram } from '../ui/Monogram';
 import { RowText } from '../ui/RowText';
 
-/** An entrant or member between the elements `leading` and `children`. The rest is `CardRow`'s. */
-export function EntrantRow({ entrant, subtitle, leading, children, ...props }) {
+/** An entrant or member after an optional `rank`, and then `children`. The rest is `CardRow`'s. */
+export function EntrantRow({ entrant, subtitle, rank, children, ...props }) {
   const isViewer = entrant.profile_id === useProfileId();
   return (
     <CardRow {...props}>
-      {leading}
+      {rank && (
+        <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
+          {rank}
+        </Figure>
+      )}
       <Monogram id={entrant.profile_id} name={entrant.display_name} />
       <RowText
         title={isViewer ? `${entrant.display_name} (you)` : entrant.display_name}
@@ -18,3 +25,5 @@ export function EntrantRow({ entrant, subtitle, leading, children, ...props }) {
     </CardRow>
   );
 }
+
+const styles = StyleSheet.create({ rank: { minWidth: 20, textAlign: 'center' } });

@@ -28,21 +28,22 @@ export const FixtureCard = memo(function FixtureCard({ fixture, metrics, isNext,
   const status = getFixtureStatus(fixture, match);
   const label = describeFixture(fixture, match, profileId);
   const [sideA, sideB] = getFixtureSides(fixture, match, profileId);
+  const hasPlayer = Boolean(sideA.id ?? sideB.id);
   const hasCode = fixture.decision === null && fixture.bracket !== 'final';
 
   const cardStyle = [
     styles.card,
     { height: metrics.cardHeight },
-    !sideA.id && !sideB.id && styles.empty,
+    !hasPlayer && styles.empty,
     isNext && styles.next,
     match?.state === 'live' && styles.live,
     isTitleDecider && styles.titleDecider,
   ];
   const slots = (
     <>
-      <Slot side={sideA} hasTrophy={isTitleDecider && sideA.isWinner} />
+      <Slot side={sideA} hasSeedColumn={hasPlayer} hasTrophy={isTitleDecider && sideA.isWinner} />
       <View style={styles.separator} />
-      <Slot side={sideB} hasTrophy={isTitleDecider && sideB.isWinner} />
+      <Slot side={sideB} hasSeedColumn={hasPlayer} hasTrophy={isTitleDecider && sideB.isWinner} />
     </>
   );
 
@@ -77,12 +78,12 @@ function SlotText(props) {
   return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_BRACKET_FONT_SCALE} {...props} />;
 }
 
-function Slot({ side, hasTrophy }) {
+function Slot({ side, hasSeedColumn, hasTrophy }) {
   const styles = useStyles();
   const color = side.isContender ? 'text' : 'secondaryText';
   return (
     <Row gap="xs" style={styles.slot}>
-      {side.seed !== null && (
+      {hasSeedColumn && (
         <SlotText variant="small" color="secondaryText" style={styles.seed}>
           {side.seed}
         </SlotText>
@@ -113,7 +114,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  empty: { borderStyle: 'dashed', backgroundColor: colors.background },
+  empty: {
+    borderStyle: 'dashed',
+    borderColor: withOpacity(colors.secondaryText, 0.35),
+    backgroundColor: withOpacity(colors.surface, 0.5),
+  },
   next: { borderColor: colors.primary },
   live: { borderColor: colors.success, boxShadow: `0 0 8px ${withOpacity(colors.success, 0.3)}` },
   titleDecider: { borderColor: colors.highlight },

@@ -23,7 +23,7 @@ import { RowText } from '../ui/RowText';
 import { Touchable } from '../ui/Touchable';
 
 function describeViewerStatus({ viewer, state }) {
-  if (viewer?.final_rank) return `You were ${formatOrdinal(viewer.final_rank)}`;
+  if (viewer?.final_rank) return `You came ${formatOrdinal(viewer.final_rank)}`;
   if (viewer?.is_withdrawn) return 'You withdrew';
   return state === 'running' && viewer?.seed ? 'You’re in' : null;
 }

@@ -7,6 +7,7 @@ import { EntrantRow } from '../../components/tournaments/EntrantRow';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { Hint } from '../../components/ui/Hint';
+import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -15,9 +16,9 @@ import { FORMATS } from '../../config/formats';
 import { useTournamentAction } from '../../hooks/queries/tournaments';
 
 const CHIP_BY_INVITATION_STATE = {
-  accepted: { label: 'Accepted', tone: 'success', icon: 'check' },
-  pending: { label: 'Invited', tone: 'highlight', icon: 'clock' },
-  declined: { label: 'Declined', icon: 'close' },
+  accepted: { label: 'Accepted', tone: 'success' },
+  pending: { label: 'Invited', tone: 'highlight' },
+  declined: { label: 'Declined' },
 };
 const INVITATION_STATE_ORDER = Object.keys(CHIP_BY_INVITATION_STATE);
 
@@ -82,7 +83,10 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
         count={entrants.length}
         {...removalProps}
       >
-        <Chip {...chip} />
+        <Row gap="xs">
+          <Chip {...chip} />
+          {removalProps && <Icon name="close" size={18} color="secondaryText" />}
+        </Row>
       </EntrantRow>
     );
   }

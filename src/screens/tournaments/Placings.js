@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { EntrantRow } from '../../components/tournaments/EntrantRow';
-import { Figure } from '../../components/ui/Figure';
 import { Icon } from '../../components/ui/Icon';
 import { formatCount } from '../../utils/text';
 import { describeRank, joinDetails } from '../../utils/tournamentLabels';
@@ -48,11 +47,7 @@ export function Placings({ tournament: { group_id: groupId, entrants, fixtures }
             label={`${entrant.display_name}, ${describeRank(rank, entrants)}, ${record}`}
             isDisabled={!entrant.is_member}
             onPress={() => navigation.navigate('PlayerStats', { groupId, profileId })}
-            leading={
-              <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
-                {rank}
-              </Figure>
-            }
+            rank={rank}
           >
             {PODIUM_BY_RANK[rank] && <Icon {...PODIUM_BY_RANK[rank]} size={22} />}
           </EntrantRow>
@@ -61,5 +56,3 @@ export function Placings({ tournament: { group_id: groupId, entrants, fixtures }
     </View>
   );
 }
-
-const styles = StyleSheet.create({ rank: { minWidth: 20, textAlign: 'center' } });

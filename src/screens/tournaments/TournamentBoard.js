@@ -85,6 +85,11 @@ export function TournamentBoard({ tournament, isAdmin, onRefresh }) {
               <SegmentedTabs options={tabs} value={tabValue} onChange={selectTab} />
             </View>
           )}
+          {hint && (
+            <View style={styles.section}>
+              <Hint>{hint}</Hint>
+            </View>
+          )}
           {tab.columns && <RoundHeadings {...treeProps} />}
         </View>
         {tab.columns ? (
@@ -94,11 +99,6 @@ export function TournamentBoard({ tournament, isAdmin, onRefresh }) {
             {tabValue === 'group' && <GroupTables tournament={tournament} />}
             {tabValue === 'placings' && <Placings tournament={tournament} />}
           </Column>
-        )}
-        {hint && (
-          <View style={styles.hint}>
-            <Hint>{hint}</Hint>
-          </View>
         )}
       </ScrollView>
       {page.isHeroHidden && tournament.next_step?.fixture && (
@@ -110,8 +110,7 @@ export function TournamentBoard({ tournament, isAdmin, onRefresh }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   // The bottom padding clears `NextStepBar`.
-  content: { paddingBottom: 88 },
+  content: { flexGrow: 1, paddingBottom: 88 },
   section: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
   stickyBar: { backgroundColor: colors.background },
-  hint: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
 }));

@@ -8,7 +8,6 @@ import { useTournamentAction } from '../../hooks/queries/tournaments';
 import { useFixtureMatchStates } from '../../hooks/useFixtureMatch';
 import { formatCount } from '../../utils/text';
 import {
-  describeAnswers,
   describeNextStep,
   describeProgress,
   describeSetup,
@@ -26,7 +25,7 @@ function describeStatus(tournament, liveCount) {
   }
   if (state === 'inviting' && !nextStep) {
     const title = hasOwnDecline(tournament) ? 'You declined' : 'Invitations are out';
-    return { title, subtitle: describeAnswers(tournament) };
+    return { title, subtitle: 'Everyone who accepts is in the draw' };
   }
   if (nextStep) return describeNextStep(tournament);
 

@@ -2,7 +2,6 @@ import { View } from 'react-native';
 
 import { EntrantRow } from '../../../components/tournaments/EntrantRow';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
-import { Figure } from '../../../components/ui/Figure';
 import { IconButton } from '../../../components/ui/IconButton';
 import { ScreenList } from '../../../components/ui/ScreenList';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
@@ -22,12 +21,7 @@ export function DrawStep({ header, draft, options, members, onChange }) {
   function renderSeed({ item: profileId, index }) {
     const member = members.find((item) => item.profile_id === profileId);
     return (
-      <EntrantRow
-        entrant={member}
-        index={index}
-        count={entrantIds.length}
-        leading={<Figure color="secondaryText">{index + 1}</Figure>}
-      >
+      <EntrantRow entrant={member} index={index} count={entrantIds.length} rank={index + 1}>
         {index > 0 && (
           <IconButton
             icon="arrowUp"

@@ -88,7 +88,7 @@ export function ReviewStep({ header, draft }) {
       ) : (
         <QueryPlaceholder query={previewQuery} skeletonHeights={[118]} />
       )}
-      <Hint>That’s if everyone accepts. The draw is made from those who do.</Hint>
+      <Hint>These numbers hold if everyone accepts.</Hint>
     </ScreenContent>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
@@ -8,6 +9,8 @@ import { useMatchAction } from '../../../hooks/queries/matches';
 import { INLINE_ERRORS } from '../../../hooks/queries/queryClient';
 import { getFixtureSides } from '../../../utils/fixtures';
 import { ActionDialog } from '../../matches/ActionDialog';
+
+const RESET_NOTICE = 'Later matches that depend on it are redrawn.';
 
 /** Confirms `match` for both players, at the revision that the admin saw. */
 export function ConfirmResultDialog({ fixture, match, onClose }) {
@@ -65,5 +68,44 @@ export function NoShowDialog({ fixture, match, onClose }) {
         ))}
       </View>
     </Dialog>
+  );
+}
+
+/** Reopens a confirmed match and shows its scoreboard. */
+export function CorrectResultDialog({ match, onClose }) {
+  const navigation = useNavigation();
+  const reopenMutation = useMatchAction(match.id, 'reopen', { meta: INLINE_ERRORS });
+
+  function openScoreboard() {
+    onClose();
+    navigation.navigate('Match', { matchId: match.id });
+  }
+
+  return (
+    <Dialog
+      icon="edit"
+      title="Correct this result?"
+      message={`The ${match.by_default ? 'default' : 'deciding rack'} is taken back, so you can score the right ending. ${RESET_NOTICE}`}
+      confirmLabel="Reopen match"
+      isPending={reopenMutation.isPending}
+      error={reopenMutation.error}
+      onConfirm={() => reopenMutation.mutate(undefined, { onSuccess: openScoreboard })}
+      onCancel={onClose}
+    />
+  );
+}
+
+export function ReplayDialog({ match, onClose }) {
+  return (
+    <ActionDialog
+      match={match}
+      action="void"
+      icon="refresh"
+      title="Replay this match?"
+      message={`The result is voided and the players start again from 0–0. ${RESET_NOTICE}`}
+      confirmLabel="Void and replay"
+      isDestructive
+      onClose={onClose}
+    />
   );
 }

@@ -2,7 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ConfirmResultDialog, NoShowDialog } from './FixtureDialogs';
+import {
+  ConfirmResultDialog,
+  CorrectResultDialog,
+  NoShowDialog,
+  ReplayDialog,
+} from './FixtureDialogs';
 import { FixtureRow } from '../../../components/tournaments/FixtureRow';
 import { StartMatchButton } from '../../../components/tournaments/StartMatchButton';
 import { AppText } from '../../../components/ui/AppText';
@@ -121,7 +126,8 @@ function FixtureControls({ fixture, onOpenDialog }) {
         {state === 'awaiting_confirm' && renderLinkButton('Review', 'secondary')}
         {state === 'awaiting_confirm' && renderDialogButton('Confirm', ConfirmResultDialog)}
         {state === 'disputed' && renderLinkButton('Review dispute')}
-        {state === 'confirmed' && renderLinkButton('Correct result', 'secondary')}
+        {state === 'confirmed' && renderDialogButton('Replay', ReplayDialog, 'danger')}
+        {state === 'confirmed' && renderDialogButton('Correct', CorrectResultDialog, 'secondary')}
       </ButtonRow>
     </Card>
   );

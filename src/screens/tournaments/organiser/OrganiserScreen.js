@@ -17,31 +17,30 @@ const TABS = [
 /** Lets an admin run every match of a started tournament from one phone. */
 export function OrganiserScreen({ route }) {
   const tournamentQuery = useTournament(route.params.tournamentId);
-  const [tab, setTab] = useState(tournamentQuery.data?.state === 'finished' ? 'results' : 'open');
-  const [searchText, setSearchText] = useState('');
-
-  const listProps = {
-    searchText,
-    onRefresh: tournamentQuery.refetch,
-    header: (
-      <>
-        <SegmentedTabs options={TABS} value={tab} onChange={setTab} />
-        <SearchField label="Find a player" value={searchText} onChange={setSearchText} />
-      </>
-    ),
-  };
-
   return (
     <Screen title="Organiser tools">
       <QueryBoundary query={tournamentQuery} skeletonHeights={[46, 46, 140, 140]}>
-        {(tournament) =>
-          tab === 'players' ? (
-            <EntrantList tournament={tournament} {...listProps} />
-          ) : (
-            <FixtureList tournament={tournament} tab={tab} {...listProps} />
-          )
-        }
+        {(tournament) => (
+          <OrganiserTabs tournament={tournament} onRefresh={tournamentQuery.refetch} />
+        )}
       </QueryBoundary>
     </Screen>
+  );
+}
+
+function OrganiserTabs({ tournament, onRefresh }) {
+  const [tab, setTab] = useState(tournament.state === 'finished' ? 'results' : 'open');
+  const [searchText, setSearchText] = useState('');
+  const header = (
+    <>
+      <SegmentedTabs options={TABS} value={tab} onChange={setTab} />
+      <SearchField label="Find a player" value={searchText} onChange={setSearchText} />
+    </>
+  );
+  const listProps = { tournament, searchText, header, onRefresh };
+  return tab === 'players' ? (
+    <EntrantList {...listProps} />
+  ) : (
+    <FixtureList tab={tab} {...listProps} />
   );
 }

@@ -1,0 +1,223 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import * as Reanimated from 'react-native-reanimated';
+
+import { buildGroup, buildMatch, buildRack, PRIYA, SAM } from '../../../test/fixtures';
+import { advanceTime, buildError, emitFrame, renderApp, server } from '../../../test/renderApp';
+import {
+  buildEntrant,
+  buildFinal,
+  buildFinishedTournament,
+  buildFixture,
+  buildFixtureMatch,
+  buildLobby,
+  buildNextStep,
+  buildResult,
+  buildTournament,
+  LEO,
+  MIA,
+} from '../../../test/tournamentFixtures';
+
+const getButton = (name) => screen.getByRole('button', { name });
+const countReads = () => server.history.get.filter(({ url }) => url === '/tournaments/cup').length;
+
+async function pressButton(name) {
+  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await advanceTime(1);
+}
+
+async function renderTournament(tournament, subpath = '') {
+  server.onGet('/tournaments/cup').reply(200, tournament);
+  await renderApp({ path: `tournaments/cup${subpath}` });
+}
+
+describe('the bracket', () => {
+  const otherMatch = buildMatch({
+    id: 'other-match',
+    tournament_id: 'cup',
+    player_a: MIA,
+    player_b: LEO,
+    score_a: 2,
+    score_b: 1,
+    revision: 4,
+  });
+
+  test('labels undecided slots by their source', async () => {
+    await renderTournament(buildTournament());
+
+    expect(screen.getByLabelText('Final: Winner of SF1 v Winner of SF2')).toBeOnTheScreen();
+  });
+
+  test('shows a live score without another request', async () => {
+    await renderTournament(buildTournament());
+
+    await emitFrame('/ws/profile', 'match', otherMatch);
+
+    expect(getButton('Semi-final: Mia Wong 2, Leo Park 1, LIVE')).toBeOnTheScreen();
+    expect(countReads()).toBe(1);
+  });
+
+  test('is fetched again when the viewer’s own match changes state', async () => {
+    await renderTournament(buildTournament());
+
+    await emitFrame('/ws/profile', 'match', buildMatch({ tournament_id: 'cup', revision: 2 }));
+
+    expect(countReads()).toBe(2);
+  });
+
+  test('highlights the path that the viewer has won', async () => {
+    await renderTournament(buildFinishedTournament());
+
+    expect(screen.getAllByTestId('connector-primary', { hidden: true })).toHaveLength(1);
+  });
+
+  test('opens a fixture’s match', async () => {
+    const racks = [buildRack(1, MIA)];
+    server.onGet('/matches/other-match').reply(200, { ...otherMatch, racks });
+    await renderTournament(buildTournament());
+
+    await pressButton(/^Semi-final: Mia Wong/);
+
+    expect(await screen.findByLabelText('Mia Wong, 2 racks')).toBeOnTheScreen();
+  });
+
+  test('explains a deciding match', async () => {
+    const fixtures = [
+      buildFixture([SAM, MIA], { ...buildResult(SAM) }),
+      buildFixture([MIA, LEO], { id: 'lower', bracket: 'lower', ...buildResult(MIA) }),
+      buildFinal([MIA, SAM], { ...buildResult(MIA), next_win_fixture: 'decider' }),
+      buildFinal([SAM, MIA], { id: 'decider', round: 2, round_name: 'Decider', is_decider: true }),
+    ];
+
+    await renderTournament(buildTournament({ type: 'double_life', next_step: null, fixtures }));
+
+    expect(screen.getByText(/^Mia Wong came through the lower bracket/)).toBeOnTheScreen();
+  });
+
+  test('Retry loads it after a failure', async () => {
+    server.onGet('/tournaments/cup').networkError();
+    await renderApp({ path: 'tournaments/cup' });
+    server.onGet('/tournaments/cup').reply(200, buildTournament());
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('You’re up against Priya Shah')).toBeOnTheScreen();
+  });
+});
+
+test('a group table reads out who is in a qualifying place', async () => {
+  const row = { played: 2, won: 2, rack_difference: 4, points: 4, is_qualifying: true };
+  const rows = [{ profile_id: MIA.id, display_name: MIA.display_name, ...row }];
+  const fixtures = [
+    buildFixture([MIA, LEO], { bracket: 'group', group_label: 'A', match: buildFixtureMatch() }),
+    buildFinal(['Group winner', 'Group runner-up']),
+  ];
+  const tables = [{ label: 'A', is_final: false, rows }];
+
+  await renderTournament(
+    buildTournament({ type: 'group_champ', next_step: null, fixtures, group_tables: tables }),
+  );
+
+  expect(screen.getByLabelText(/^1\. Mia Wong, 4 points.*qualifying place$/)).toBeOnTheScreen();
+});
+
+describe('the champion banner', () => {
+  const queryConfetti = () => screen.queryByTestId('confetti', { hidden: true });
+
+  test('appears with confetti when the tournament’s frame arrives', async () => {
+    await renderTournament(buildTournament());
+    server.onGet('/tournaments/cup').reply(200, buildFinishedTournament());
+
+    await emitFrame('/ws/profile', 'tournament_changed', { tournament_id: 'cup' });
+
+    expect(await screen.findByText('Beat Sam Carter 3–1 in the final')).toBeOnTheScreen();
+    expect(queryConfetti()).toBeOnTheScreen();
+  });
+
+  test('has no confetti with Reduce Motion', async () => {
+    const spy = jest.spyOn(Reanimated, 'useReducedMotion').mockReturnValue(true);
+
+    await renderTournament(buildFinishedTournament());
+
+    expect(screen.getByText('Champion')).toBeOnTheScreen();
+    expect(queryConfetti()).toBeNull();
+    spy.mockRestore();
+  });
+});
+
+describe('the lobby', () => {
+  test('says why Start is blocked', async () => {
+    const blocker = { code: 'entrant_count_below_minimum', message: '1 more to go.' };
+
+    await renderTournament(buildLobby({ start_blocker: blocker }));
+
+    expect(screen.getByText(blocker.message)).toBeOnTheScreen();
+    expect(getButton('Start')).toBeDisabled();
+  });
+
+  test('asks before Start leaves out those who have not answered', async () => {
+    await renderTournament(buildLobby({ pending_count: 2 }));
+
+    await pressButton('Start');
+
+    expect(screen.getByText(/^2 players haven’t answered/)).toBeOnTheScreen();
+    expect(server.history.post).toEqual([]);
+  });
+
+  test('has no Start for a member', async () => {
+    server.onGet('/groups').reply(200, [buildGroup({ role: 'member' })]);
+
+    await renderTournament(buildLobby());
+
+    expect(screen.getByText('You’re in')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+  });
+
+  test('warns of an entrant who may no longer play the format', async () => {
+    await renderTournament(buildLobby({ entrants: [buildEntrant(PRIYA, { is_eligible: false })] }));
+
+    expect(screen.getByText('Can’t play Race to 3, so will be left out')).toBeOnTheScreen();
+  });
+
+  test('Decline answers the invitation', async () => {
+    server.onPost('/tournaments/cup/decline').reply(200, buildLobby());
+    await renderTournament(buildLobby({ next_step: buildNextStep('invited') }));
+
+    await pressButton('Decline');
+
+    expect(server.history.post.map(({ url }) => url)).toEqual(['/tournaments/cup/decline']);
+  });
+});
+
+describe('the organiser tools', () => {
+  test('list fixtures by what they wait for', async () => {
+    await renderTournament(buildTournament(), '/organiser');
+
+    const headings = screen.getAllByRole('heading', { name: / · 1$/ });
+
+    expect(headings.map(({ props }) => props.children)).toEqual(['Live · 1', 'Ready to start · 1']);
+  });
+
+  test('show why a result can no longer be corrected', async () => {
+    const message = 'The final has already started.';
+    server
+      .onPost('/matches/match/reopen')
+      .reply(409, buildError('dependent_match_started', message));
+    await renderTournament(buildFinishedTournament(), '/organiser');
+
+    await pressButton('Correct: Sam Carter v Priya Shah');
+    await pressButton('Reopen match');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('withdraw an entrant after asking', async () => {
+    server.onPost('/tournaments/cup/withdrawals').reply(200, buildTournament());
+    await renderTournament(buildTournament(), '/organiser');
+    fireEvent.press(screen.getByRole('tab', { name: 'Players' }));
+
+    await pressButton('Withdraw Leo Park');
+    await pressButton('Withdraw');
+
+    expect(JSON.parse(server.history.post[0].data)).toEqual({ profile_id: LEO.id });
+  });
+});
