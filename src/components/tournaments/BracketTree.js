@@ -45,7 +45,12 @@ export function BracketTree({ tournament, columns, metrics, scrollX, page }) {
     isPositionedRef.current = true;
     const x = anchorIndex * metrics.columnPitch;
     scrollX.set(x);
-    scrollRef.current?.scrollTo({ x, animated: false });
+    scrollRef.current.scrollTo({ x, animated: false });
+  }
+
+  function handleScroll({ nativeEvent }) {
+    if (!isPositionedRef.current) return;
+    changeAnchor(Math.round(nativeEvent.contentOffset.x / metrics.columnPitch));
   }
 
   // The canvas never shrinks below the viewport, or the page would jump as the tree collapses.
@@ -63,9 +68,7 @@ export function BracketTree({ tournament, columns, metrics, scrollX, page }) {
       disableIntervalMomentum
       scrollEventThrottle={16}
       onContentSizeChange={scrollToOpeningColumn}
-      onScroll={({ nativeEvent }) =>
-        changeAnchor(Math.round(nativeEvent.contentOffset.x / metrics.columnPitch))
-      }
+      onScroll={handleScroll}
     >
       <View style={[styles.canvas, { width: metrics.contentWidth, height }]}>
         <Animated.View

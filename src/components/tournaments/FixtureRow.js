@@ -10,13 +10,17 @@ import { Chip } from '../ui/Chip';
 import { Figure } from '../ui/Figure';
 import { Touchable } from '../ui/Touchable';
 
-/** A fixture on one line, with the score between the names. It opens its match, if it has one. */
-export function FixtureRow({ fixture }) {
+/**
+ * A fixture on one line, with the score between the names. It opens its match, if it has one.
+ * `isProminent` is for a card that states the status itself: the text is larger, with no chip.
+ */
+export function FixtureRow({ fixture, isProminent = false }) {
   const navigation = useNavigation();
   const profileId = useProfileId();
   const match = useFixtureMatch(fixture);
-  const status = getFixtureStatus(fixture, match);
+  const status = !isProminent && getFixtureStatus(fixture, match);
   const [sideA, sideB] = getFixtureSides(fixture, match, profileId);
+  const textSize = isProminent ? 'body' : 'caption';
 
   return (
     <Touchable
@@ -25,26 +29,26 @@ export function FixtureRow({ fixture }) {
       onPress={() => navigation.navigate('Match', { matchId: match.id })}
       style={styles.row}
     >
-      <PlayerName side={sideA} align="right" />
+      <PlayerName side={sideA} align="right" textSize={textSize} />
       <View style={styles.result}>
         {sideA.score !== null && (
-          <Figure size={20}>
+          <Figure size={isProminent ? 26 : 20}>
             {sideA.score}–{sideB.score}
           </Figure>
         )}
         {status && <Chip {...status} />}
         {sideA.score === null && !status && <AppText color="secondaryText">v</AppText>}
       </View>
-      <PlayerName side={sideB} align="left" />
+      <PlayerName side={sideB} align="left" textSize={textSize} />
     </Touchable>
   );
 }
 
-function PlayerName({ side, align }) {
+function PlayerName({ side, align, textSize }) {
   const color = side.isContender ? 'text' : 'secondaryText';
   return (
     <AppText
-      variant={side.isContender ? 'captionStrong' : 'caption'}
+      variant={side.isContender ? `${textSize}Strong` : textSize}
       color={side.isViewer ? 'primary' : color}
       align={align}
       numberOfLines={2}

@@ -1,24 +1,10 @@
 import { useTournamentAction } from '../../hooks/queries/tournaments';
-import { Button, ButtonRow } from '../ui/Button';
+import { AnswerButtons } from '../ui/AnswerButtons';
 
-export function InvitationButtons({ tournamentId, isCompact }) {
+export function InvitationButtons({ tournamentId, ...props }) {
   const acceptMutation = useTournamentAction(tournamentId, 'accept');
   const declineMutation = useTournamentAction(tournamentId, 'decline');
   return (
-    <ButtonRow>
-      <Button
-        label="Decline"
-        variant="secondary"
-        isCompact={isCompact}
-        isPending={declineMutation.isPending}
-        onPress={declineMutation.mutate}
-      />
-      <Button
-        label="Accept"
-        isCompact={isCompact}
-        isPending={acceptMutation.isPending}
-        onPress={acceptMutation.mutate}
-      />
-    </ButtonRow>
+    <AnswerButtons acceptMutation={acceptMutation} declineMutation={declineMutation} {...props} />
   );
 }

@@ -78,7 +78,9 @@ export function TournamentCard({ tournament }) {
           </AppText>
         </Row>
       </Touchable>
-      {viewer?.invitation_state === 'pending' && <InvitationButtons tournamentId={id} isCompact />}
+      {viewer?.invitation_state === 'pending' && (
+        <InvitationButtons key={id} tournamentId={id} isCompact />
+      )}
     </Card>
   );
 }

@@ -1,37 +1,37 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { NextStepAction } from '../../components/tournaments/NextStepAction';
-import { AppText } from '../../components/ui/AppText';
-import { Card } from '../../components/ui/Card';
+import { Row } from '../../components/ui/Layout';
+import { RowText } from '../../components/ui/RowText';
+import { createStylesHook } from '../../hooks/useTheme';
 import { spacing } from '../../styles/tokens';
 import { describeNextStep } from '../../utils/tournamentLabels';
 
 /** Keeps the viewer's next step in reach while the hero is scrolled away. */
 export function NextStepBar({ tournament }) {
+  const styles = useStyles();
+  const { title, subtitle } = describeNextStep(tournament);
   return (
-    <Card style={styles.bar}>
-      <AppText variant="captionStrong" numberOfLines={3} style={styles.title}>
-        {describeNextStep(tournament).title}
-      </AppText>
+    <Row style={styles.bar}>
+      <RowText title={title} subtitle={subtitle} />
       <View style={styles.action}>
         <NextStepAction tournament={tournament} isCompact />
       </View>
-    </Card>
+    </Row>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   bar: {
     position: 'absolute',
-    left: spacing.md,
-    right: spacing.md,
-    bottom: spacing.sm,
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingVertical: spacing.sm,
-    paddingRight: spacing.sm,
-    boxShadow: '0 6px 20px #00000040',
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: 10,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
   },
-  title: { flex: 1 },
-  action: { maxWidth: '55%' },
-});
+  action: { maxWidth: '45%' },
+}));

@@ -1,20 +1,12 @@
-import { Dialog } from '../../components/ui/Dialog';
+import { MutationDialog } from '../../components/ui/MutationDialog';
 import { INLINE_ERRORS } from '../../hooks/queries/queryClient';
 import { useTournamentAction } from '../../hooks/queries/tournaments';
 import { useProfileId } from '../../stores/authStore';
 import { formatCount } from '../../utils/text';
 
-function TournamentActionDialog({ tournament, action, data, onClose, ...props }) {
+function TournamentActionDialog({ tournament, action, ...props }) {
   const mutation = useTournamentAction(tournament.id, action, { meta: INLINE_ERRORS });
-  return (
-    <Dialog
-      isPending={mutation.isPending}
-      error={mutation.error}
-      onConfirm={() => mutation.mutate(data, { onSuccess: onClose })}
-      onCancel={onClose}
-      {...props}
-    />
-  );
+  return <MutationDialog mutation={mutation} {...props} />;
 }
 
 export function StartWithoutAnswersDialog({ tournament, onClose }) {
@@ -80,7 +72,7 @@ export function WithdrawEntrantDialog({ tournament, entrant, onClose }) {
     <TournamentActionDialog
       tournament={tournament}
       action="withdrawals"
-      data={{ profile_id: entrant.profile_id }}
+      variables={{ profile_id: entrant.profile_id }}
       icon="removeMember"
       isDestructive
       onClose={onClose}

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Reanimated from 'react-native-reanimated';
 
 import { buildGroup, buildMatch, buildRack, PRIYA, SAM } from '../../../test/fixtures';
@@ -16,6 +16,7 @@ import {
   LEO,
   MIA,
 } from '../../../test/tournamentFixtures';
+import { setServerReachable } from '../../stores/networkStore';
 
 const getButton = (name) => screen.getByRole('button', { name });
 const countReads = () => server.history.get.filter(({ url }) => url === '/tournaments/cup').length;
@@ -208,6 +209,14 @@ describe('the organiser tools', () => {
     await pressButton('Reopen match');
 
     expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  test('disable a default while offline', async () => {
+    await renderTournament(buildTournament(), '/organiser');
+
+    act(() => setServerReachable(false));
+
+    expect(getButton('No-show: Sam Carter v Priya Shah')).toBeDisabled();
   });
 
   test('withdraw an entrant after asking', async () => {

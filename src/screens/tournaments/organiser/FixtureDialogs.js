@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
 import { Dialog } from '../../../components/ui/Dialog';
 import { Monogram } from '../../../components/ui/Monogram';
+import { MutationDialog } from '../../../components/ui/MutationDialog';
 import { useMatchAction } from '../../../hooks/queries/matches';
 import { INLINE_ERRORS } from '../../../hooks/queries/queryClient';
 import { getFixtureSides } from '../../../utils/fixtures';
@@ -17,6 +18,7 @@ export function ConfirmResultDialog({ fixture, match, onClose }) {
   const [winner, loser] = getFixtureSides(fixture, match).sort(
     (first, second) => second.score - first.score,
   );
+  const result = match.by_default ? 'by default' : `${winner.score}–${loser.score}`;
   return (
     <ActionDialog
       match={match}
@@ -24,7 +26,7 @@ export function ConfirmResultDialog({ fixture, match, onClose }) {
       body={{ score_revision: match.score_revision }}
       icon="success"
       title="Confirm for both players?"
-      message={`${winner.name} beat ${loser.name} ${winner.score}–${loser.score}. The result counts straight away.`}
+      message={`${winner.name} beat ${loser.name} ${result}. The result counts straight away.`}
       confirmLabel="Confirm result"
       onClose={onClose}
     />
@@ -76,21 +78,15 @@ export function CorrectResultDialog({ match, onClose }) {
   const navigation = useNavigation();
   const reopenMutation = useMatchAction(match.id, 'reopen', { meta: INLINE_ERRORS });
 
-  function openScoreboard() {
-    onClose();
-    navigation.navigate('Match', { matchId: match.id });
-  }
-
   return (
-    <Dialog
+    <MutationDialog
+      mutation={reopenMutation}
       icon="edit"
       title="Correct this result?"
       message={`The ${match.by_default ? 'default' : 'deciding rack'} is taken back, so you can score the right ending. ${RESET_NOTICE}`}
       confirmLabel="Reopen match"
-      isPending={reopenMutation.isPending}
-      error={reopenMutation.error}
-      onConfirm={() => reopenMutation.mutate(undefined, { onSuccess: openScoreboard })}
-      onCancel={onClose}
+      onSuccess={() => navigation.navigate('Match', { matchId: match.id })}
+      onClose={onClose}
     />
   );
 }

@@ -14,9 +14,11 @@ import { AppText } from '../../../components/ui/AppText';
 import { Button, ButtonRow } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { Hint } from '../../../components/ui/Hint';
 import { ScreenList } from '../../../components/ui/ScreenList';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { useFixtureMatch, useFixtureMatchStates } from '../../../hooks/useFixtureMatch';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { spacing } from '../../../styles/tokens';
 import { describePairing } from '../../../utils/fixtures';
 import { matchesSearch } from '../../../utils/text';
@@ -42,7 +44,7 @@ function describeEmptyList({ tab, searchText, tournament }) {
   return { icon: 'trophy', tone: 'highlight', title: 'Nothing left to play', message };
 }
 
-function describeAwaitedPlayers(fixture, match) {
+function describeAwaitedPlayer(fixture, match) {
   if (match.state !== 'awaiting_confirm' || match.confirmed_a === match.confirmed_b) return null;
   return `Waiting for ${(match.confirmed_a ? fixture.slot_b : fixture.slot_a).label}`;
 }
@@ -89,6 +91,7 @@ export function FixtureList({ tournament, tab, searchText, ...listProps }) {
 function FixtureControls({ fixture, onOpenDialog }) {
   const navigation = useNavigation();
   const match = useFixtureMatch(fixture);
+  const { buttonProps: syncProps, isSyncSlow, disabledReason } = useSyncStatus(match.id);
   const getButtonProps = (label) => ({
     label,
     accessibilityLabel: `${label}: ${describePairing(fixture)}`,
@@ -104,6 +107,7 @@ function FixtureControls({ fixture, onOpenDialog }) {
   const renderDialogButton = (label, Component, variant) => (
     <Button
       {...getButtonProps(label)}
+      {...syncProps}
       variant={variant}
       onPress={() => onOpenDialog({ Component, props: { fixture, match } })}
     />
@@ -113,13 +117,22 @@ function FixtureControls({ fixture, onOpenDialog }) {
   return (
     <Card style={styles.card}>
       <AppText variant="label" color="secondaryText" align="center">
-        {joinDetails(fixture.label, describeAwaitedPlayers(fixture, match))}
+        {joinDetails(
+          fixture.label,
+          describeAwaitedPlayer(fixture, match),
+          match.by_default && 'By default',
+        )}
       </AppText>
-      <FixtureRow fixture={fixture} />
+      <FixtureRow fixture={fixture} isProminent />
       <ButtonRow>
         {state === 'pending_start' && renderDialogButton('No-show', NoShowDialog, 'secondary')}
         {state === 'pending_start' && (
-          <StartMatchButton matchId={match.id} {...getButtonProps('Start')} />
+          <StartMatchButton
+            key={match.id}
+            matchId={match.id}
+            isDisabled={syncProps.isDisabled}
+            {...getButtonProps('Start')}
+          />
         )}
         {state === 'live' && renderDialogButton('Default', NoShowDialog, 'secondary')}
         {state === 'live' && renderLinkButton('Score')}
@@ -129,6 +142,7 @@ function FixtureControls({ fixture, onOpenDialog }) {
         {state === 'confirmed' && renderDialogButton('Replay', ReplayDialog, 'danger')}
         {state === 'confirmed' && renderDialogButton('Correct', CorrectResultDialog, 'secondary')}
       </ButtonRow>
+      {isSyncSlow && <Hint>This match {disabledReason}</Hint>}
     </Card>
   );
 }
