@@ -86,3 +86,24 @@ test('a new group with long names', async ({ api, openPhone }) => {
   await expect(phone.getByText('No Golden Breaks yet')).toBeVisible();
   await capture(phone, 'event-matches-empty');
 });
+
+test('a promotion on the match summary', async ({ api, openPhone }) => {
+  const { group, players } = await api.createGroupWithPlayers();
+  const [playerA, playerB] = players;
+  const options = { group, playerA, playerB, state: 'confirmed' };
+  for (let matchCount = 1; matchCount < 10; matchCount += 1) await api.createMatch(options);
+  const racks = [playerB, { winner: playerA, kind: 'golden_break' }];
+  const match = await api.createMatch({ ...options, racks });
+
+  const phone = await openPhone(playerA, { path: `/matches/${match.id}` });
+  await expect(phone.getByText('Promoted to Pro')).toBeVisible();
+  await capture(phone, 'match-promotion');
+});
+
+test('leaderboard while loading', async ({ api, openPhone }) => {
+  const phone = await openSeededLeaderboard({ api, openPhone });
+  await phone.route(/leaderboard\?format=r9/, () => {});
+  await phone.getByRole('tab', { name: 'Race 9' }).click();
+  await expect(phone.getByRole('progressbar').last()).toBeVisible();
+  await capture(phone, 'leaderboard-loading');
+});
