@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrow } from './useIsNarrow';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Figure } from '../../components/ui/Figure';
 import { Icon } from '../../components/ui/Icon';
-import { Fill } from '../../components/ui/Layout';
+import { Fill, Row } from '../../components/ui/Layout';
 import { EVENT_STATS } from '../../config/stats';
 import { spacing } from '../../styles/tokens';
 import { formatEventCount } from '../../utils/statsLabels';
@@ -13,6 +14,7 @@ import { formatEventCount } from '../../utils/statsLabels';
 /** A tile for each special event, which opens the matches behind its total. */
 export function EventTotals({ groupId, stats }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const openMatches = (event) =>
     navigation.navigate('EventMatches', { groupId, profileId: stats.profile_id, event });
 
@@ -20,6 +22,7 @@ export function EventTotals({ groupId, stats }) {
     <View style={styles.grid}>
       {Object.entries(EVENT_STATS).map(([event, { icon, color, label, pluralLabel }]) => {
         const count = stats.special_events[event];
+        const eventIcon = <Icon name={icon} size={24} color={color} />;
         return (
           <Card
             key={event}
@@ -27,9 +30,12 @@ export function EventTotals({ groupId, stats }) {
             onPress={() => openMatches(event)}
             style={styles.tile}
           >
-            <Icon name={icon} size={24} color={color} />
+            {!isNarrow && eventIcon}
             <Fill>
-              <Figure size={24}>{count}</Figure>
+              <Row gap="xs">
+                {isNarrow && eventIcon}
+                <Figure size={24}>{count}</Figure>
+              </Row>
               <AppText variant="caption" color="secondaryText">
                 {count === 1 ? label : pluralLabel}
               </AppText>

@@ -35,7 +35,7 @@ export function WinRateTrend({ formats }) {
         <Row>
           <RowText
             title={`Won ${latestWindow.won} of ${latestWindow.played}`}
-            subtitle={`${FORMATS[format].label} · Only the last ${DIVISION_WINDOW_SIZE} count`}
+            subtitle={`${FORMATS[format].label} · Last ${DIVISION_WINDOW_SIZE} only`}
           />
           <Figure size={32}>{formatWinRate(latestWindow)}</Figure>
         </Row>
