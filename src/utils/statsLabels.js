@@ -43,7 +43,7 @@ export function describeDivisionOutlook(formatStats) {
   const { promotion_target: target, losses_to_relegation: lossCount } = formatStats;
   if (!target) {
     if (lossCount === 1) return 'Must win the next match to stay Pro';
-    return `Back to Amateur after ${lossCount} straight losses`;
+    return `${lossCount} losses in a row would mean Amateur`;
   }
 
   const { match_count: matchCount, win_count: winCount } = target;

@@ -45,7 +45,7 @@ test.each([
   [{ promotion_target: { match_count: 7, win_count: 4 } }, '4 wins in the next 7 to turn Pro'],
   [{ promotion_target: { match_count: 4, win_count: 0 } }, '4 more matches to turn Pro'],
   [{ losses_to_relegation: 1 }, 'Must win the next match to stay Pro'],
-  [{ losses_to_relegation: 3 }, 'Back to Amateur after 3 straight losses'],
+  [{ losses_to_relegation: 3 }, '3 losses in a row would mean Amateur'],
 ])('the outlook for %j reads "%s"', (formatStats, expectedText) => {
   expect(describeDivisionOutlook(formatStats)).toBe(expectedText);
 });
