@@ -24,4 +24,5 @@ def add_request_id_header(headers: dict[str, Any], **kwargs: Any) -> None:
 
 @signals.task_prerun.connect
 def restore_request_id(task: Any, **kwargs: Any) -> None:
-    current_request_id.set(task.request.get("request_id", current_request_id.get()))
+    headers = task.request.headers or {}
+    current_request_id.set(headers.get("request_id", current_request_id.get()))

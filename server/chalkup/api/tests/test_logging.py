@@ -1,14 +1,17 @@
 import json
 import logging
 import re
+from contextvars import Context
 from smtplib import SMTPRecipientsRefused
 
 import pytest
+from celery.signals import before_task_publish
 from channels.testing import HttpCommunicator
 from django.core import mail
 from django.db import IntegrityError, transaction
 
-from chalkup.core.logs import LogFormatter
+from chalkup.core.logs import LogFormatter, current_request_id
+from chalkup.notifications.tasks import deliver_notifications
 from config.asgi import application
 from testing.factories import ProfileFactory
 from testing.sockets import TIMEOUT_SECONDS
@@ -104,3 +107,20 @@ def test_row_values_in_a_database_error_are_redacted(log):
 
     assert "violates unique constraint" in log.text
     assert str(profile.id) not in log.text
+
+
+@pytest.mark.django_db
+def test_task_gets_the_id_of_the_request_that_queued_it():
+    headers = {}
+
+    def queue_task():
+        current_request_id.set("request-1234")
+        before_task_publish.send(sender=None, headers=headers)
+
+    def run_task():
+        deliver_notifications.apply(args=[[]], headers=headers)
+        return current_request_id.get()
+
+    Context().run(queue_task)
+
+    assert Context().run(run_task) == "request-1234"

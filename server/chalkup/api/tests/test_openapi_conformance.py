@@ -38,7 +38,7 @@ from testing.tournaments import (
     invite_entrants,
 )
 
-EXAMPLE_COUNT = 15
+EXAMPLE_COUNT = 30
 CHECKS = [
     not_a_server_error,
     status_code_conformance,
