@@ -7,7 +7,7 @@ test('Home with a live match and a request', async ({ api, openPhone }) => {
   await capture(phone, 'home');
 
   await goOffline(phone);
-  await expect(phone.getByText('Offline', { exact: true })).toBeVisible();
+  await expect(phone.getByText('Offline – scoring paused')).toBeVisible();
   await capture(phone, 'home-offline');
 });
 

@@ -6,7 +6,7 @@ import { Skeleton } from './Skeleton';
 const DEFAULT_SKELETON_HEIGHTS = [150, 72, 72, 72];
 
 function describeError(error) {
-  if (error.status === null) return { icon: 'offline', title: 'You’re offline' };
+  if (error.status === null) return { icon: 'offline', title: 'This needs a connection' };
   if (error.status === 404) return { icon: 'lock', title: 'Not available' };
   return { icon: 'error', title: 'This didn’t load' };
 }

@@ -44,7 +44,7 @@ export function Screen({
           <View style={styles.banner}>
             <Banner
               icon="offline"
-              title="Offline"
+              title="Offline – scoring paused"
               message="Chalkup will catch up when you’re back."
             />
           </View>

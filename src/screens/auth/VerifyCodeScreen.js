@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 
 import { Button } from '../../components/ui/Button';
 import { FormIntro } from '../../components/ui/FormIntro';
+import { Hint } from '../../components/ui/Hint';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { TextField } from '../../components/ui/TextField';
 import { useSendSignInCode, useVerifySignInCode } from '../../hooks/queries/auth';
@@ -43,6 +44,7 @@ export function VerifyCodeScreen({ route }) {
           name="code"
           rules={CODE_RULES}
           label="6-digit code"
+          placeholder="······"
           isCode
           parse={parseCode}
           autoFocus
@@ -72,11 +74,12 @@ function ResendButton({ email, onSent }) {
     onSent();
   }
 
+  if (remainingSeconds > 0)
+    return <Hint>Nothing yet? You can resend it in {remainingSeconds} s.</Hint>;
   return (
     <Button
-      label={remainingSeconds > 0 ? `Resend code in ${remainingSeconds} s` : 'Resend code'}
+      label="Resend code"
       variant="text"
-      isDisabled={remainingSeconds > 0}
       isPending={sendCodeMutation.isPending}
       onPress={() =>
         sendCodeMutation.mutate({ email }, { onSuccess: handleSent, onError: showErrorToast })
