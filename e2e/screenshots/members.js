@@ -6,7 +6,7 @@ async function openMembers({ api, openPhone }, email) {
   const player = await api.signIn(email);
   const group = await api.findGroup(player, 'Thursday Pool');
   const phone = await openPhone(player, { path: `/groups/${group.id}/members` });
-  await expect(phone.getByText('Ava Cole')).toBeVisible();
+  await expect(phone.getByRole('button', { name: /^Ava Cole/ })).toBeVisible();
   return phone;
 }
 

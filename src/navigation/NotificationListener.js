@@ -1,3 +1,4 @@
+import { useBottomSheetModal } from '@gorhom/bottom-sheet';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
@@ -46,12 +47,18 @@ function isSubjectShown(route, notification) {
 function usePushBanners(navigationRef) {
   const { push } = useServices();
   const { token, profileId } = useAuthStore();
+  const { dismissAll: dismissSheets } = useBottomSheetModal();
+
+  function openSubject(notification) {
+    // Sheets are drawn above the navigator, so an open one would cover the subject.
+    dismissSheets();
+    navigationRef.navigate(...getSubjectRoute(notification));
+  }
 
   const showBanner = useEffectEvent((notification) => {
     if (notification.read || isSubjectShown(getTopRoute(navigationRef), notification)) return;
     const { context, ...toast } = describeNotification(notification, profileId);
-    const openSubject = () => navigationRef.navigate(...getSubjectRoute(notification));
-    showToast({ ...toast, message: context, onPress: openSubject });
+    showToast({ ...toast, message: context, onPress: () => openSubject(notification) });
   });
 
   useEffect(() => push.register(token), [push, token]);

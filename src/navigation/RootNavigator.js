@@ -53,8 +53,8 @@ export function RootNavigator({ onReady }) {
     >
       <BottomSheetModalProvider>
         {profileId ? <SignedInStack /> : <SignedOutStack />}
+        {isOnboarded && <NotificationListener navigationRef={navigationRef} />}
       </BottomSheetModalProvider>
-      {isOnboarded && <NotificationListener navigationRef={navigationRef} />}
     </NavigationContainer>
   );
 }

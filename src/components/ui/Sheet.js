@@ -1,6 +1,6 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useCallback, useEffect, useRef } from 'react';
-import { BackHandler, Pressable, View } from 'react-native';
+import { BackHandler, Keyboard, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -32,6 +32,8 @@ export function Sheet({ title, label = title, onClose, children }) {
 
   useEffect(() => {
     isMountedRef.current = true;
+    // A keyboard that the screen opened would cover the sheet.
+    Keyboard.dismiss();
     sheetRef.current.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       sheetRef.current.dismiss();

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import FlashMessage from 'react-native-flash-message';
+import FlashMessage, { hideMessage } from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +7,7 @@ import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Row } from './Layout';
 import { RowText } from './RowText';
+import { Touchable } from './Touchable';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
 
@@ -15,13 +16,26 @@ const TOAST_DURATION_MS = 4000;
 function Toast({ message }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+
+  function handlePress() {
+    hideMessage();
+    message.onPress?.();
+  }
+
   return (
     <View style={[styles.container, { paddingTop: insets.top + spacing.sm }]}>
-      <Row role="alert" style={styles.toast}>
-        <IconCircle icon={message.iconName} tone={message.tone} size={36} />
-        <RowText title={message.message} subtitle={message.description} numberOfLines={4} />
-        {message.onPress && <Icon name="chevronRight" color="secondaryText" />}
-      </Row>
+      <Touchable
+        label={message.onPress && message.message}
+        role={message.onPress ? 'button' : 'none'}
+        accessibilityHint={message.description}
+        onPress={handlePress}
+      >
+        <Row role="alert" style={styles.toast}>
+          <IconCircle icon={message.iconName} tone={message.tone} size={36} />
+          <RowText title={message.message} subtitle={message.description} numberOfLines={4} />
+          {message.onPress && <Icon name="chevronRight" color="secondaryText" />}
+        </Row>
+      </Touchable>
     </View>
   );
 }

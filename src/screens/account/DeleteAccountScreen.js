@@ -13,8 +13,8 @@ const CONSEQUENCE_ROWS = [
   {
     icon: 'account',
     tone: 'danger',
-    title: 'Your name and e-mail address are erased',
-    subtitle: 'Every phone you use is signed out.',
+    title: 'Your details are erased',
+    subtitle: 'Your name and e-mail address go, and every phone is signed out.',
   },
   {
     icon: 'members',
@@ -51,7 +51,7 @@ export function DeleteAccountScreen({ navigation }) {
         <FormIntro
           icon="delete"
           title="Hanging up your cue?"
-          message="Deleting your account can’t be undone. Here’s what happens."
+          message="Deleting your account can’t be undone."
         />
         {subscription?.will_renew && (
           <Banner

@@ -118,7 +118,7 @@ function ProfileSection({ profile, navigation }) {
       {isNameOpen && (
         <FormDialog
           title="Change your name"
-          message="It shows in every group, on past results too."
+          message="Every group sees the new name."
           Field={DisplayNameField}
           defaultValues={{ display_name: profile.display_name }}
           mutation={updateMutation}

@@ -40,7 +40,7 @@ export function InviteSheet({ group, onClose }) {
           />
         </View>
         <JoinCode code={group.join_code} size={40} align="center" />
-        <Hint>With Chalkup installed, a phone’s camera opens the invite.</Hint>
+        <Hint>Scan it on a phone that has Chalkup.</Hint>
       </HeroCard>
       <ButtonRow>
         <Button label="Copy code" icon="copy" variant="secondary" onPress={copyCode} />

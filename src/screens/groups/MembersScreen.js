@@ -25,8 +25,10 @@ export function MembersScreen() {
 
   const members = membersQuery.data ?? [];
   const listedMembers = members.filter((member) => matchesSearch(member.display_name, searchText));
-  const selectedMember = members.find((member) => member.profile_id === selectedMemberId);
   const isAdmin = group.role === 'admin';
+  const selectedMember = isAdmin && members.find(({ profile_id: id }) => id === selectedMemberId);
+  // Otherwise the menu would reopen if that member rejoined, or this admin regained the role.
+  if (selectedMemberId && !selectedMember) setSelectedMemberId(null);
 
   const header = (
     <>
@@ -72,7 +74,7 @@ export function MembersScreen() {
         onRefresh={membersQuery.refetch}
       />
       {isGroupMenuOpen && <GroupMenu group={group} onClose={() => setIsGroupMenuOpen(false)} />}
-      {isAdmin && selectedMember && (
+      {selectedMember && (
         <MemberMenu
           group={group}
           member={selectedMember}

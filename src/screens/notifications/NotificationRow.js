@@ -64,11 +64,13 @@ export function NotificationRow({ notification, index, count }) {
           </View>
           <Fill>
             <AppText variant={isRead ? 'body' : 'bodyStrong'}>{title}</AppText>
-            <AppText variant="caption" color="secondaryText">
-              {context} · {timeAgo}
-            </AppText>
+            <Row gap="xs" style={styles.details}>
+              <AppText variant="caption" color="secondaryText" style={styles.context}>
+                {context} · {timeAgo}
+              </AppText>
+              {chip && <Chip {...chip} />}
+            </Row>
           </Fill>
-          {chip && <Chip {...chip} />}
         </Row>
       </Touchable>
       {/* The keys stop a recycled row from inheriting another row's pending request. */}
@@ -84,6 +86,8 @@ export function NotificationRow({ notification, index, count }) {
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: spacing.md },
+  details: { flexWrap: 'wrap', justifyContent: 'space-between' },
+  context: { flexShrink: 1 },
   unreadDot: {
     position: 'absolute',
     top: -2,

@@ -19,7 +19,7 @@ const OPTIONS = {
     icon: 'admin',
     tone: 'primary',
     label: 'Promote to admin',
-    description: 'Manages members, disputes and tournaments',
+    description: 'Helps you run the group',
     Dialog: RoleDialog,
   },
   demote: {
