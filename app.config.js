@@ -30,6 +30,12 @@ module.exports = {
     package: APPLICATION_ID,
     // The session token is in AsyncStorage and must stay out of device backups.
     allowBackup: false,
+    // Expo's template and expo-file-system declare these. Exports go through the app's own cache.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
     adaptiveIcon: {
       foregroundImage: getAssetPath('adaptive-icon.png'),
       backgroundColor: BACKGROUND_COLOR,
