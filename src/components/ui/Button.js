@@ -1,4 +1,4 @@
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -6,6 +6,8 @@ import { Touchable } from './Touchable';
 import { useIsSlow } from '../../hooks/useIsSlow';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
+
+const MAX_ROW_FONT_SCALE = 1.4;
 
 const FOREGROUND_BY_VARIANT = {
   primary: 'primaryForeground',
@@ -66,15 +68,16 @@ export function Button({
   );
 }
 
-/** Lays buttons out side by side with equal widths. */
+/** Lays buttons out side by side with equal widths, or stacks them when the text is large. */
 export function ButtonRow({ children }) {
   const styles = useStyles();
+  const isStacked = useWindowDimensions().fontScale > MAX_ROW_FONT_SCALE;
   return (
-    <View style={styles.row}>
+    <View style={[styles.group, !isStacked && styles.row]}>
       {[children].flat().map(
         (child, index) =>
           child && (
-            <View key={index} style={styles.cell}>
+            <View key={index} style={!isStacked && styles.cell}>
               {child}
             </View>
           ),
@@ -108,7 +111,8 @@ const useStyles = createStylesHook(({ colors, isDark }) => {
     pending: { opacity: 0.7 },
     disabled: { opacity: 0.4 },
     label: { flexShrink: 1 },
-    row: { flexDirection: 'row', gap: spacing.sm },
+    group: { gap: spacing.sm },
+    row: { flexDirection: 'row' },
     cell: { flex: 1 },
   };
 });

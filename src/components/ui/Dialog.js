@@ -1,9 +1,12 @@
-import { KeyboardAvoidingView, Modal, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
+import { ErrorText } from './ErrorText';
+import { FormScrollView } from './FormScrollView';
 import { IconCircle } from './IconCircle';
 import { Column } from './Layout';
+import { useOnBlur } from '../../hooks/useOnBlur';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
 
@@ -26,6 +29,9 @@ export function Dialog({
   children,
 }) {
   const styles = useStyles();
+  // A modal would stay above the next screen.
+  useOnBlur(onCancel);
+
   return (
     <Modal
       transparent
@@ -36,7 +42,7 @@ export function Dialog({
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <FormScrollView contentContainerStyle={styles.content}>
           <View style={styles.dialog}>
             <Column gap="sm" style={styles.header}>
               <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
@@ -48,11 +54,7 @@ export function Dialog({
               </AppText>
             </Column>
             {children}
-            {error && (
-              <AppText role="alert" variant="captionStrong" color="danger" align="center">
-                {error.message}
-              </AppText>
-            )}
+            {error && <ErrorText message={error.message} align="center" />}
             <Column gap="sm">
               <Button
                 label={confirmLabel}
@@ -64,7 +66,7 @@ export function Dialog({
               <Button label={cancelLabel} variant="secondary" onPress={onCancel} />
             </Column>
           </View>
-        </ScrollView>
+        </FormScrollView>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { Banner } from './Banner';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
 import { useRefreshControl } from './useRefreshControl';
@@ -68,13 +69,12 @@ function ScreenTitle({ children }) {
 export function ScreenContent({ onRefresh, style, children }) {
   const styles = useStyles();
   return (
-    <ScrollView
+    <FormScrollView
       contentContainerStyle={[styles.content, style]}
-      keyboardShouldPersistTaps="handled"
       refreshControl={useRefreshControl(onRefresh)}
     >
       {children}
-    </ScrollView>
+    </FormScrollView>
   );
 }
 

@@ -1,13 +1,43 @@
 import { BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, Pressable, View } from 'react-native';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Keyboard,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { useOnBlur } from '../../hooks/useOnBlur';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
 
 const ANIMATION = { duration: 180 };
+
+// VoiceOver ignores the siblings of a modal view, and the navigator is one of this view's.
+function SheetContainer({ children }) {
+  const styles = useStyles();
+  return (
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, styles.container]}>
+      {children}
+    </View>
+  );
+}
+
+function SheetBackdrop({ animatedIndex, style, onPress }) {
+  const styles = useStyles();
+  // The index runs from -1, closed, to 0, open.
+  const animatedStyle = useAnimatedStyle(() => ({ opacity: clamp(animatedIndex.get() + 1, 0, 1) }));
+  return (
+    <Pressable role="button" aria-label="Close" onPress={onPress} style={style}>
+      <Animated.View style={[styles.backdrop, animatedStyle]} />
+    </Pressable>
+  );
+}
 
 function SheetBackground({ style }) {
   const styles = useStyles();
@@ -21,40 +51,48 @@ function SheetHandle() {
 
 /**
  * A bottom sheet that is open while it is rendered. It calls `onClose` when the player drags it
- * down, presses outside it or uses Android's back button. `label` names it for screen readers,
- * and `title` shows a heading.
+ * down, presses outside it or uses Android's back button, and when another screen opens. `label`
+ * names it for screen readers, and `title` shows a heading. `children` render in a portal, with
+ * the app's contexts but not the screen's.
  */
 export function Sheet({ title, label = title, onClose, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
-  const isMountedRef = useRef(false);
+  // Null after the unmount, when the portal still shows the sheet for its closing animation.
+  const onCloseRef = useRef(null);
+  const closeSheet = useCallback(() => onCloseRef.current?.(), []);
+  useOnBlur(closeSheet);
+
+  useLayoutEffect(() => {
+    onCloseRef.current = onClose;
+    return () => {
+      onCloseRef.current = null;
+    };
+  }, [onClose]);
 
   useEffect(() => {
-    isMountedRef.current = true;
-    // A keyboard that the screen opened would cover the sheet.
+    const sheet = sheetRef.current;
     Keyboard.dismiss();
-    sheetRef.current.present();
+    sheet.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      sheetRef.current.dismiss();
+      closeSheet();
       return true;
     });
     return () => {
-      isMountedRef.current = false;
       subscription.remove();
+      // Otherwise a sheet that unmounts before its opening animation stays in the portal.
+      sheet.dismiss();
     };
-  }, []);
+  }, [closeSheet]);
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(label);
+  }, [label]);
 
   const renderBackdrop = useCallback(
-    ({ style }) => (
-      <Pressable
-        role="button"
-        aria-label="Close"
-        onPress={() => sheetRef.current?.dismiss()}
-        style={[style, styles.backdrop]}
-      />
-    ),
-    [styles],
+    (props) => <SheetBackdrop {...props} onPress={closeSheet} />,
+    [closeSheet],
   );
 
   return (
@@ -66,18 +104,18 @@ export function Sheet({ title, label = title, onClose, children }) {
       accessibilityLabel={null}
       topInset={insets.top + spacing.xl}
       animationConfigs={ANIMATION}
+      containerComponent={SheetContainer}
       backdropComponent={renderBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
-      // The library also reports the closing animation that follows an unmount.
-      onDismiss={() => isMountedRef.current && onClose()}
+      onDismiss={closeSheet}
     >
       <BottomSheetScrollView>
         <View
           role="dialog"
           aria-label={label}
           aria-modal
-          onAccessibilityEscape={onClose}
+          onAccessibilityEscape={closeSheet}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
         >
           {Boolean(title) && (
@@ -93,7 +131,8 @@ export function Sheet({ title, label = title, onClose, children }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  backdrop: { backgroundColor: colors.scrim },
+  container: { pointerEvents: 'box-none' },
+  backdrop: { flex: 1, backgroundColor: colors.scrim },
   background: {
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,

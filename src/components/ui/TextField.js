@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { TextInput } from 'react-native';
 
 import { AppText } from './AppText';
+import { ErrorText } from './ErrorText';
 import { Column } from './Layout';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { FIGURE_FONT_FAMILY, radii, spacing } from '../../styles/tokens';
@@ -29,7 +30,6 @@ export function TextField({
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules });
-  const note = error?.message ?? hint;
 
   return (
     <Column gap="sm">
@@ -56,13 +56,10 @@ export function TextField({
         ]}
         {...props}
       />
-      {Boolean(note) && (
-        <AppText
-          role={error ? 'alert' : undefined}
-          variant={error ? 'captionStrong' : 'caption'}
-          color={error ? 'danger' : 'secondaryText'}
-        >
-          {note}
+      {error && <ErrorText message={error.message} />}
+      {!error && Boolean(hint) && (
+        <AppText variant="caption" color="secondaryText">
+          {hint}
         </AppText>
       )}
     </Column>

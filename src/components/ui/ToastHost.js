@@ -54,7 +54,7 @@ export function ToastHost() {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  container: { paddingHorizontal: spacing.md },
+  container: { paddingHorizontal: spacing.md, pointerEvents: 'box-none' },
   toast: {
     padding: spacing.md,
     borderRadius: radii.card,
