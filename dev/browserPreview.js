@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { BackHandler } from 'react-native';
+import { Appearance, BackHandler } from 'react-native';
 
 import { useAuthStore } from '../src/stores/authStore';
 
@@ -7,6 +7,9 @@ import { useAuthStore } from '../src/stores/authStore';
 export function setUpBrowserPreview() {
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove() {} });
+
+  // A page cannot change the browser's appearance.
+  Appearance.setColorScheme = () => {};
 
   // The Lottie player would fetch its wasm from a CDN. It is required here, since it needs a DOM.
   const wasmAsset = Asset.fromModule(

@@ -7,11 +7,13 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { connectQueryClient, persistOptions } from './hooks/queries/queryClient';
+import { useNativeAppearance } from './hooks/useNativeAppearance';
 import { ServicesContext } from './hooks/useServices';
 import { ThemeContext, usePreferredTheme } from './hooks/useTheme';
 
 export function AppProviders({ queryClient, services, children }) {
   const theme = usePreferredTheme();
+  useNativeAppearance(theme);
   useEffect(() => connectQueryClient(queryClient), [queryClient]);
 
   return (

@@ -14,9 +14,13 @@ export function subscribeToFrames(frameType, handler) {
   return () => subscriptions.delete(subscription);
 }
 
-/** @returns {ReturnType<typeof openSocket>} */
-export function openProfileSocket() {
+/**
+ * @param {(isOpen: boolean) => void} onStatusChange
+ * @returns {ReturnType<typeof openSocket>}
+ */
+export function openProfileSocket(onStatusChange) {
   return openSocket('/ws/profile', {
+    onStatusChange,
     onFrame({ type, data }) {
       subscriptions.forEach(({ frameType, handler }) => frameType === type && handler(data));
     },

@@ -1,5 +1,7 @@
 export const SPINNER_DELAY_MS = 1000;
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const POLLING_INTERVAL_MS = 2000;
+export const LIST_POLLING_INTERVAL_MS = 10_000;
+export const DOUBLE_TAP_WINDOW_MS = 500;
 export const HEARTBEAT_INTERVAL_MS = 10_000;
 export const HEARTBEAT_TIMEOUT_MS = 5000;

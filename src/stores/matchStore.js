@@ -5,6 +5,8 @@ import { isParticipant } from '../utils/matchSides';
 import { replayOperations } from '../utils/rackReplay';
 
 const STORAGE_VERSION = 1;
+// A match that ends while the app is closed stays open in its snapshot, so the count is bounded.
+const MAX_STORED_OPEN_MATCH_COUNT = 20;
 const CLOSED_STATES = ['confirmed', 'void', 'declined'];
 
 /**
@@ -35,9 +37,15 @@ const getStorageKey = (profileId) => `chalkup.matches.${profileId}`;
 const isOwnOpenMatch = (match, profileId) =>
   isParticipant(match, profileId) && !CLOSED_STATES.includes(match.state);
 
+const getStartTime = (match) => Date.parse(match.started_at ?? match.created_at);
+
 function writeState({ profileId, snapshots, queues }) {
+  const recentOpenMatches = Object.values(snapshots)
+    .filter((match) => isOwnOpenMatch(match, profileId))
+    .sort((first, second) => getStartTime(second) - getStartTime(first))
+    .slice(0, MAX_STORED_OPEN_MATCH_COUNT);
   const storedSnapshots = Object.entries(snapshots).filter(
-    ([matchId, match]) => matchId in queues || isOwnOpenMatch(match, profileId),
+    ([matchId, match]) => matchId in queues || recentOpenMatches.includes(match),
   );
   const record = {
     version: STORAGE_VERSION,
@@ -47,12 +55,31 @@ function writeState({ profileId, snapshots, queues }) {
   return AsyncStorage.setItem(getStorageKey(profileId), JSON.stringify(record));
 }
 
-/** Loads the profile's stored snapshots and queues. */
+const isSnapshot = (match) => match?.player_a && match.player_b && Array.isArray(match.racks);
+const isQueue = (queue) => Array.isArray(queue?.operations) && Array.isArray(queue.mergedRacks);
+
+async function readState(profileId) {
+  const text = await AsyncStorage.getItem(getStorageKey(profileId));
+  if (text === null) return { ...EMPTY_STATE, profileId };
+
+  const { version, snapshots, queues } = JSON.parse(text);
+  const isValid =
+    version === STORAGE_VERSION &&
+    Object.values(snapshots).every(isSnapshot) &&
+    Object.entries(queues).every(([matchId, queue]) => isQueue(queue) && matchId in snapshots);
+  if (!isValid) throw new Error(`The stored match record with version ${version} is invalid.`);
+  return { profileId, snapshots, queues };
+}
+
+/** Loads the profile's stored snapshots and queues. If that fails, it opens empty and rejects. */
 export function openMatchStore(profileId) {
   return enqueueStorageTask(async () => {
-    const record = JSON.parse(await AsyncStorage.getItem(getStorageKey(profileId)));
-    const { snapshots, queues } = record ?? EMPTY_STATE;
-    useMatchStore.setState({ profileId, snapshots, queues });
+    try {
+      useMatchStore.setState(await readState(profileId));
+    } catch (error) {
+      useMatchStore.setState({ ...EMPTY_STATE, profileId });
+      throw error;
+    }
   });
 }
 

@@ -1,4 +1,5 @@
-import { addEventListener, configure } from '@react-native-community/netinfo';
+import { addEventListener, configure, refresh } from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { create } from 'zustand';
 
 // `isConnected` comes from the device; `isServerReachable` from the latest request or frame.
@@ -14,9 +15,17 @@ export function setServerReachable(isServerReachable) {
 export function watchConnectivity() {
   // NetInfo's own reachability test would poll a third-party host.
   configure({ reachabilityShouldRun: () => false });
-  return addEventListener(({ isConnected }) =>
+  const unsubscribe = addEventListener(({ isConnected }) =>
     useNetworkStore.setState({ isConnected: isConnected !== false }),
   );
+  // iOS reports no network change to an app in the background.
+  const subscription = AppState.addEventListener('change', (appState) => {
+    if (appState === 'active') refresh();
+  });
+  return () => {
+    unsubscribe();
+    subscription.remove();
+  };
 }
 
 /** Calls `listener` when the device or the server is back. Returns a function that unsubscribes. */

@@ -36,14 +36,20 @@ export function enqueueUndo(matchId, clientId) {
   });
 }
 
-/** Restarts a refused queue with the racks in `clientIds`, without `seq`, and discards the rest. */
+/**
+ * Restarts a refused queue with the racks in `clientIds`, without `seq`, and discards the rest.
+ * A second call changes nothing.
+ */
 export function resolveConflict(matchId, clientIds) {
-  return updateQueue(matchId, ({ operations }) => ({
-    refusalMessage: null,
-    operations: listUncountedRacks(operations)
-      .filter(({ clientId }) => clientIds.includes(clientId))
-      .map((operation) => ({ ...operation, seq: null, isSent: false })),
-  }));
+  return updateQueue(matchId, ({ operations, refusalMessage }) => {
+    if (!refusalMessage) return {};
+    return {
+      refusalMessage: null,
+      operations: listUncountedRacks(operations)
+        .filter(({ clientId }) => clientIds.includes(clientId))
+        .map((operation) => ({ ...operation, seq: null, isSent: false })),
+    };
+  });
 }
 
 export function dismissMergedRack(matchId, mergedRack) {

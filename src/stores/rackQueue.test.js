@@ -20,6 +20,15 @@ function recordRemoteRack(winner) {
   phone.server.recordRack({ client_id: 'remote', winner_id: winner.id, kind: 'normal' }, PRIYA.id);
 }
 
+test('resolving a conflict that is already resolved keeps the queue', async () => {
+  phone.setConnected(false);
+  await phone.tapRack(SAM);
+
+  await resolveConflict(MATCH_ID, []);
+
+  expect(phone.getQueue().operations).toHaveLength(1);
+});
+
 test('a rack shows before its request returns', async () => {
   phone.faults.push('slow_response');
 

@@ -15,7 +15,7 @@ import {
 } from '../../api/matches';
 import { applyMatchSnapshot } from '../../stores/matchStore';
 
-const OPEN_MATCHES_KEY = ['open-matches'];
+export const OPEN_MATCHES_KEY = ['open-matches'];
 
 const getMatchKey = (matchId) => ['match', matchId];
 
@@ -62,6 +62,8 @@ export function useMatchRefresh(matchId, { refetchInterval }) {
       applyMatchSnapshot(await getMatch(matchId));
       return null;
     },
+    // A query without data drops its error at each poll, which would flash the skeleton.
+    initialData: null,
     staleTime: 0,
     retry: false,
     refetchInterval,

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { buildProfile } from '../../../test/fixtures';
 import { advanceTime, buildError, pressButton, renderApp, server } from '../../../test/renderApp';
@@ -14,6 +15,14 @@ test('an invalid address is refused beside the field', async () => {
   await requestCode('sam');
 
   expect(screen.getByText(/Enter an e-mail address/)).toBeOnTheScreen();
+});
+
+test('an error is read to screen readers', async () => {
+  await requestCode('sam');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    expect.stringContaining('Enter an e-mail address'),
+  );
 });
 
 test('a pasted code signs in without another tap', async () => {
@@ -44,6 +53,15 @@ test('the code can be resent after 30 seconds', async () => {
   await pressButton('Resend code');
 
   expect(server.history.post).toHaveLength(2);
+});
+
+test('time in the background counts toward the resend delay', async () => {
+  await requestCode();
+
+  jest.setSystemTime(Date.now() + 30_000);
+  await advanceTime(1000);
+
+  expect(screen.getByRole('button', { name: 'Resend code' })).toBeEnabled();
 });
 
 test('a profile without a name is asked for one', async () => {

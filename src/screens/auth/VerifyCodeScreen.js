@@ -60,15 +60,20 @@ export function VerifyCodeScreen({ route }) {
 
 function ResendButton({ email, onSent }) {
   const sendCodeMutation = useSendSignInCode();
+  const [sentTime, setSentTime] = useState(Date.now);
   const [remainingSeconds, setRemainingSeconds] = useState(RESEND_DELAY_SECONDS);
 
+  // Timers pause while the player is in their e-mail app, so each tick reads the clock.
   useEffect(() => {
-    if (remainingSeconds === 0) return undefined;
-    const timer = setTimeout(() => setRemainingSeconds(remainingSeconds - 1), 1000);
-    return () => clearTimeout(timer);
-  }, [remainingSeconds]);
+    const timer = setInterval(() => {
+      const elapsedSeconds = Math.round((Date.now() - sentTime) / 1000);
+      setRemainingSeconds(Math.max(RESEND_DELAY_SECONDS - elapsedSeconds, 0));
+    }, 1000);
+    return () => clearInterval(timer);
+  }, [sentTime]);
 
   function handleSent() {
+    setSentTime(Date.now());
     setRemainingSeconds(RESEND_DELAY_SECONDS);
     showToast({ title: 'New code sent', tone: 'success', icon: 'email' });
     onSent();

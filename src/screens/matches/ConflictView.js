@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { RackList } from './RackList';
-import { reportSaveFailure } from './scoreActions';
+import { reportSaveFailure } from './reportSaveFailure';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';

@@ -6,6 +6,7 @@ import { AccessibilityInfo } from 'react-native';
 import { FakeSocket } from '../../../test/FakeSocket';
 import { buildGroup, buildMatch, buildRack, PRIYA, SAM } from '../../../test/fixtures';
 import { advanceTime, emitFrame, pressButton, renderApp, server } from '../../../test/renderApp';
+import { DOUBLE_TAP_WINDOW_MS } from '../../config/timing';
 import { useNetworkStore } from '../../stores/networkStore';
 
 jest.mock('expo-haptics', () => ({
@@ -105,6 +106,62 @@ describe('the scoreboard', () => {
   });
 });
 
+describe('Undo last rack', () => {
+  test('names the last rack', async () => {
+    await renderMatch(ONE_NIL);
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
+
+    await pressButton('Undo last rack');
+
+    expect(server.history.delete[0].params).toEqual({ client_id: 'client-1' });
+  });
+
+  test('ignores the second tap of a double tap on Won rack', async () => {
+    server.onPost('/matches/match/racks').reply(200, ONE_NIL);
+    await renderMatch();
+    await advanceTime(DOUBLE_TAP_WINDOW_MS);
+    await pressButton('Priya Shah, 0 racks');
+    await pressButton('Won rack');
+
+    await pressButton('Undo last rack');
+
+    expect(getButton('Priya Shah, 1 rack')).toBeOnTheScreen();
+    expect(server.history.delete).toEqual([]);
+  });
+});
+
+describe('a match that has not started', () => {
+  const PENDING = { state: 'pending_start', started_at: null, expires_at: '2026-01-02T19:00:00Z' };
+
+  test('disables Loss by Default while offline', async () => {
+    await renderMatch(buildMatch({ ...PENDING, tournament_fixture_id: 'fixture' }));
+
+    goOffline();
+
+    expect(getButton('Loss by Default')).toBeDisabled();
+  });
+
+  test('disables Decline while Accept is pending', async () => {
+    server.onPost('/matches/match/accept').reply(() => new Promise(() => {}));
+    await renderMatch(buildMatch({ ...PENDING, player_a: PRIYA, player_b: SAM }));
+
+    await pressButton('Accept');
+
+    expect(getButton('Decline')).toBeDisabled();
+  });
+});
+
+test('a withdrawn request to abandon does not leave its dialog open for the next one', async () => {
+  const abandonRequest = { ...ONE_NIL, abandon_requested_by_id: PRIYA.id };
+  await renderMatch(abandonRequest);
+  await pressButton('Agree to abandon');
+
+  await emitMatch({ ...ONE_NIL, revision: 3 });
+  await emitMatch({ ...abandonRequest, revision: 4 });
+
+  expect(screen.queryByText('Abandon this match?')).toBeNull();
+});
+
 describe('the rack sheet', () => {
   test('closes and says so when the other phone records the rack', async () => {
     await renderMatch();
@@ -156,6 +213,16 @@ describe('synchronisation', () => {
     expect(server.history.get).toEqual([]);
   });
 
+  test('keeps the error of a match that never loaded during the next poll', async () => {
+    server.onGet('/matches/match').networkError();
+    await renderApp({ path: 'matches/match' });
+    server.onGet('/matches/match').reply(() => new Promise(() => {}));
+
+    await advanceTime(2500);
+
+    expect(getButton('Retry')).toBeOnTheScreen();
+  });
+
   test('refetches when a heartbeat reports a later revision', async () => {
     await renderMatch();
     server.onGet('/matches/match').reply(200, ONE_NIL);
@@ -192,6 +259,18 @@ describe('the result', () => {
     await pressButton('Won rack');
 
     expect(getButton('Confirm')).toBeDisabled();
+  });
+
+  test('a double tap on Confirm does not confirm for both players', async () => {
+    const fixtureMatch = { ...FINISHED, tournament_fixture_id: 'fixture' };
+    server
+      .onPost('/matches/match/confirm')
+      .reply(200, { ...fixtureMatch, confirmed_a: true, revision: 5 });
+    await renderMatch(fixtureMatch);
+
+    await pressButton('Confirm');
+
+    expect(getButton('Confirm for both players')).toBeDisabled();
   });
 
   test('an admin who played leaves a dispute to an uninvolved admin', async () => {

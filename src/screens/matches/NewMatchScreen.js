@@ -5,6 +5,7 @@ import { OpponentList } from './OpponentList';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { useMembers } from '../../hooks/queries/members';
+import { useBackInterception } from '../../hooks/useBackInterception';
 import { useProfileId } from '../../stores/authStore';
 
 export function NewMatchScreen({ route }) {
@@ -12,17 +13,21 @@ export function NewMatchScreen({ route }) {
   const profileId = useProfileId();
   const membersQuery = useMembers(groupId);
   const [opponentId, setOpponentId] = useState(route.params.opponentId);
+  const showOpponents = () => setOpponentId(null);
 
   const findMember = (id) => membersQuery.data?.find((member) => member.profile_id === id);
   const challenger = findMember(profileId);
   const opponent = findMember(opponentId);
+  // A screen that opened with its opponent has no first step to return to.
+  useBackInterception(Boolean(opponent) && !route.params.opponentId, showOpponents);
+
   if (challenger && opponent) {
     return (
       <FormatStep
         groupId={groupId}
         challenger={challenger}
         opponent={opponent}
-        onChangeOpponent={() => setOpponentId(null)}
+        onChangeOpponent={showOpponents}
       />
     );
   }

@@ -13,6 +13,7 @@ import { Hint } from '../../components/ui/Hint';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { useMatchAction } from '../../hooks/queries/matches';
 import { useMatchRole } from '../../hooks/useMatchRole';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { formatDeadline } from '../../utils/dates';
 import { describeMatchContext } from '../../utils/matchLabels';
 import { getSides } from '../../utils/matchSides';
@@ -78,9 +79,11 @@ function RequestActions({ match }) {
 
 function FixtureActions({ match }) {
   const startMutation = useMatchAction(match.id, 'accept');
+  const { disabledReason, buttonProps } = useSyncStatus(match.id);
   const [isDefaultOpen, setIsDefaultOpen] = useState(false);
   return (
     <>
+      {disabledReason && <Hint>Loss by Default {disabledReason}</Hint>}
       <Button
         label="Start match"
         isPending={startMutation.isPending}
@@ -90,6 +93,7 @@ function FixtureActions({ match }) {
         label="Loss by Default"
         icon="lossByDefault"
         variant="secondary"
+        {...buttonProps}
         onPress={() => setIsDefaultOpen(true)}
       />
       {isDefaultOpen && <DefaultDialog match={match} onClose={() => setIsDefaultOpen(false)} />}

@@ -1,4 +1,4 @@
-import { reportSaveFailure } from './scoreActions';
+import { reportSaveFailure } from './reportSaveFailure';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Fill, Row } from '../../components/ui/Layout';

@@ -3,11 +3,12 @@ import { useState } from 'react';
 import { Button, ButtonRow } from '../../../components/ui/Button';
 import { Hint } from '../../../components/ui/Hint';
 import { useMatchAction, useRemoveDefault } from '../../../hooks/queries/matches';
+import { useIsSettled } from '../../../hooks/useIsSettled';
 import { useMatchRole } from '../../../hooks/useMatchRole';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { formatDeadline } from '../../../utils/dates';
 import { getSidesFrom } from '../../../utils/matchSides';
-import { undoLastRack } from '../scoreActions';
+import { UndoRackButton } from '../UndoRackButton';
 import { DisputeDialog } from './DisputeDialog';
 
 export function ConfirmActions({ match }) {
@@ -27,9 +28,7 @@ export function ConfirmActions({ match }) {
         )
       )}
       {needsOwnConfirmation && <ConfirmButton match={match} action="confirm" label="Confirm" />}
-      {isOrganiser && !needsOwnConfirmation && (
-        <ConfirmButton match={match} action="admin-confirm" label="Confirm for both players" />
-      )}
+      {isOrganiser && !needsOwnConfirmation && <ConfirmForBothButton match={match} />}
       {isPlayer && own.hasConfirmed && !isOrganiser && (
         <Button label={`Waiting for ${opponent.shortName}`} icon="clock" isDisabled />
       )}
@@ -51,7 +50,20 @@ export function ConfirmActions({ match }) {
   );
 }
 
-function ConfirmButton({ match, action, label }) {
+// It replaces Confirm for an admin who plays, and a double tap must not speak for the opponent.
+function ConfirmForBothButton({ match }) {
+  const isSettled = useIsSettled(match.score_revision);
+  return (
+    <ConfirmButton
+      match={match}
+      action="admin-confirm"
+      label="Confirm for both players"
+      isPending={!isSettled}
+    />
+  );
+}
+
+function ConfirmButton({ match, action, label, isPending = false }) {
   const { buttonProps } = useSyncStatus(match.id);
   const mutation = useMatchAction(match.id, action);
   return (
@@ -59,7 +71,7 @@ function ConfirmButton({ match, action, label }) {
       label={label}
       icon="check"
       isDisabled={buttonProps.isDisabled}
-      isPending={buttonProps.isPending || mutation.isPending}
+      isPending={isPending || buttonProps.isPending || mutation.isPending}
       onPress={() => mutation.mutate({ score_revision: match.score_revision })}
     />
   );
@@ -68,11 +80,7 @@ function ConfirmButton({ match, action, label }) {
 function UndoButton({ match }) {
   const { buttonProps } = useSyncStatus(match.id);
   const removeDefaultMutation = useRemoveDefault(match.id);
-  if (!match.by_default) {
-    return (
-      <Button label="Undo last rack" variant="secondary" onPress={() => undoLastRack(match)} />
-    );
-  }
+  if (!match.by_default) return <UndoRackButton match={match} />;
   return (
     <Button
       label="Undo default"

@@ -6,11 +6,10 @@ import { useProfileId } from '../../../stores/authStore';
 import { getSidesFrom } from '../../../utils/matchSides';
 import { AbandonDialog } from '../AbandonDialog';
 
-/** Shows a participant the open request to abandon the match, if there is one. */
+/** Shows a participant the open request to abandon the match. */
 export function AbandonBanner({ match }) {
   const [own, opponent] = getSidesFrom(match, useProfileId());
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  if (match.abandon_requested_by_id === null) return null;
 
   const message = 'Recording another rack keeps the match going.';
   if (match.abandon_requested_by_id === own.id) {

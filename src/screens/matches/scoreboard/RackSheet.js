@@ -15,7 +15,7 @@ import { getDisplayedRacks, useMatchStore } from '../../../stores/matchStore';
 import { enqueueRack } from '../../../stores/rackQueue';
 import { spacing } from '../../../styles/tokens';
 import { getActorName, getSides, getSidesFrom } from '../../../utils/matchSides';
-import { reportSaveFailure } from '../scoreActions';
+import { reportSaveFailure } from '../reportSaveFailure';
 
 function describeRackEntry(match, rack) {
   const scorerName = getActorName(match, rack.entered_by);

@@ -16,8 +16,8 @@ import { getSides } from '../../../utils/matchSides';
 import { AdminActionNote } from '../AdminActionNote';
 import { DefaultDialog } from '../DefaultDialog';
 import { MatchMenu } from '../MatchMenu';
-import { undoLastRack } from '../scoreActions';
 import { SyncBanners } from '../SyncBanners';
+import { UndoRackButton } from '../UndoRackButton';
 import { AbandonBanner } from './AbandonBanner';
 import { RackSheet } from './RackSheet';
 import { ScoreHalf } from './ScoreHalf';
@@ -46,7 +46,7 @@ export function ScoreboardView({ match }) {
       <ScreenContent style={styles.content}>
         <SyncBanners match={match} />
         <AdminActionNote match={match} />
-        {isPlayer && <AbandonBanner match={match} />}
+        {isPlayer && match.abandon_requested_by_id && <AbandonBanner match={match} />}
         {getSides(match).map((side) => (
           <ScoreHalf
             key={side.id}
@@ -109,13 +109,7 @@ function ScoringControls({ match }) {
         {disabledReason && `\nLoss by Default ${disabledReason}`}
       </Hint>
       <ButtonRow>
-        <Button
-          label="Undo last rack"
-          icon="undo"
-          variant="secondary"
-          isDisabled={match.racks.length === 0}
-          onPress={() => undoLastRack(match)}
-        />
+        <UndoRackButton match={match} icon="undo" />
         <Button
           label="Loss by Default"
           icon="lossByDefault"

@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
@@ -16,6 +16,7 @@ import { Hint } from '../../../components/ui/Hint';
 import { Column } from '../../../components/ui/Layout';
 import { Screen } from '../../../components/ui/Screen';
 import { useCreateTournament } from '../../../hooks/queries/tournaments';
+import { useBackInterception } from '../../../hooks/useBackInterception';
 import { isEligible } from '../EntrantPicker';
 
 const STEPS = [
@@ -25,7 +26,6 @@ const STEPS = [
   { Step: DrawStep, title: 'How is the draw made?' },
   { Step: ReviewStep, title: 'Ready to invite?', findProblem: findEntrantCountProblem },
 ];
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /** Returns the form's `values` without the choices that its type and format rule out. */
 function buildDraft(values, members) {
@@ -61,9 +61,8 @@ export function CreationWizard({ groupId, options, members }) {
   const problem = findProblem?.(draft, limits);
   const isLastStep = stepIndex === STEPS.length - 1;
 
-  usePreventRemove(form.formState.isDirty, ({ data: { action } }) => {
-    if (!BACK_ACTION_TYPES.includes(action.type)) navigation.dispatch(action);
-    else if (stepIndex > 0) setStepIndex(stepIndex - 1);
+  useBackInterception(form.formState.isDirty, (action) => {
+    if (stepIndex > 0) setStepIndex(stepIndex - 1);
     else setExitAction(action);
   });
 

@@ -1,5 +1,4 @@
 import { showToast } from '../../services/toast';
-import { enqueueUndo } from '../../stores/rackQueue';
 
 /** Tells the player that a change to the queue could not be written to the phone's storage. */
 export function reportSaveFailure() {
@@ -9,8 +8,4 @@ export function reportSaveFailure() {
     tone: 'danger',
     icon: 'error',
   });
-}
-
-export function undoLastRack(match) {
-  enqueueUndo(match.id, match.racks.at(-1).client_id).catch(reportSaveFailure);
 }
