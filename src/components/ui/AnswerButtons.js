@@ -11,12 +11,14 @@ export function AnswerButtons({ acceptMutation, declineMutation, isCompact, onAc
         label="Decline"
         variant="secondary"
         isCompact={isCompact}
+        isDisabled={acceptMutation.isPending}
         isPending={declineMutation.isPending}
         onPress={declineMutation.mutate}
       />
       <Button
         label="Accept"
         isCompact={isCompact}
+        isDisabled={declineMutation.isPending}
         isPending={acceptMutation.isPending}
         onPress={sendAcceptance}
       />

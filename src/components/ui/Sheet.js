@@ -73,6 +73,7 @@ export function Sheet({ title, label = title, onClose, children }) {
 
   useEffect(() => {
     const sheet = sheetRef.current;
+    // A keyboard that the screen opened would cover the sheet.
     Keyboard.dismiss();
     sheet.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

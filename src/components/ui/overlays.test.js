@@ -1,5 +1,5 @@
 import { BottomSheetModal } from '@gorhom/bottom-sheet';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Keyboard, Linking } from 'react-native';
 
 import { buildMatch } from '../../../test/fixtures';
@@ -25,8 +25,7 @@ describe('a toast', () => {
     await renderApp();
     act(() => showToast({ title: 'Priya accepted', onPress }));
 
-    // `fireEvent.press` would also find a handler that no native view receives.
-    fireEvent(screen.getByRole('alert'), 'click', { nativeEvent: {} });
+    await pressButton('Priya accepted');
 
     expect(onPress).toHaveBeenCalledTimes(1);
   });

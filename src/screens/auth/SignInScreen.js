@@ -11,11 +11,13 @@ import {
   useSignInProviders,
   useSignInWithProvider,
 } from '../../hooks/queries/auth';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useServerForm } from '../../hooks/useServerForm';
 import { spacing } from '../../styles/tokens';
 import { EMAIL_RULES } from '../../utils/validation';
 
 export function SignInScreen({ navigation }) {
+  const logoSize = useIsNarrow() ? 88 : 132;
   const providers = useSignInProviders();
   const providerMutation = useSignInWithProvider();
   const sendCodeMutation = useSendSignInCode();
@@ -32,7 +34,7 @@ export function SignInScreen({ navigation }) {
           <Image
             aria-hidden
             source={require('../../../assets/splash-icon.png')}
-            style={styles.logo}
+            style={{ width: logoSize, height: logoSize }}
           />
           <AppText role="heading" variant="display">
             Chalkup
@@ -83,5 +85,4 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.xl,
   },
-  logo: { width: 132, height: 132 },
 });

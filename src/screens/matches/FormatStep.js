@@ -13,6 +13,7 @@ import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { FORMAT_IDS, FORMATS } from '../../config/formats';
 import { useRequestMatch } from '../../hooks/queries/matches';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 
 function getDisabledReason(format, challenger, opponent) {
@@ -23,6 +24,7 @@ function getDisabledReason(format, challenger, opponent) {
 
 export function FormatStep({ groupId, challenger, opponent, onChangeOpponent }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const requestMutation = useRequestMatch();
   const lastFormat = usePreferencesStore((state) => state.lastMatchFormat);
   const [chosenFormat, setChosenFormat] = useState(lastFormat);
@@ -54,7 +56,7 @@ export function FormatStep({ groupId, challenger, opponent, onChangeOpponent }) 
       <ScreenContent>
         <HeroCard>
           <Row>
-            <Monogram name={opponent.display_name} tone="playerB" size={48} />
+            {!isNarrow && <Monogram name={opponent.display_name} tone="playerB" size={48} />}
             <Fill>
               <HeroText label="You play" title={opponent.display_name} />
             </Fill>

@@ -7,18 +7,20 @@ import { Figure } from '../../components/ui/Figure';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
 import { Column, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { getSides } from '../../utils/matchSides';
 
 /** Both players around the score. `getChip(side)` returns a player's `Chip` props, or null. */
 export function MatchHero({ match, label, title, getChip = () => null }) {
   const [sideA, sideB] = getSides(match);
+  const scoreSize = useIsNarrow() ? 48 : 64;
   const hasStarted = match.started_at !== null;
   return (
     <HeroCard>
       <HeroText label={label} title={title} align="center" />
       <Row gap="xs" style={styles.players}>
         <Player groupId={match.group_id} side={sideA} chip={getChip(sideA)} />
-        <Figure size={hasStarted ? 64 : 40} color={hasStarted ? 'text' : 'secondaryText'}>
+        <Figure size={hasStarted ? scoreSize : 40} color={hasStarted ? 'text' : 'secondaryText'}>
           {hasStarted ? `${sideA.score}–${sideB.score}` : 'VS'}
         </Figure>
         <Player groupId={match.group_id} side={sideB} chip={getChip(sideB)} />

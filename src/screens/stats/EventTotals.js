@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
-import { useIsNarrow } from './useIsNarrow';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Figure } from '../../components/ui/Figure';
 import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { EVENT_STATS } from '../../config/stats';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/tokens';
 import { formatEventCount } from '../../utils/statsLabels';
 

@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 
-import { useIsNarrow } from './useIsNarrow';
 import { AppText } from '../../components/ui/AppText';
 import { CardRow } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
@@ -8,6 +7,7 @@ import { Figure } from '../../components/ui/Figure';
 import { Fill, Row } from '../../components/ui/Layout';
 import { FORMATS } from '../../config/formats';
 import { DIVISIONS } from '../../config/stats';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii } from '../../styles/tokens';
 import {

@@ -1,6 +1,5 @@
 import { StyleSheet } from 'react-native';
 
-import { useIsNarrow } from './useIsNarrow';
 import { PlayerLink } from '../../components/stats/PlayerLink';
 import { AppText } from '../../components/ui/AppText';
 import { Figure } from '../../components/ui/Figure';
@@ -8,6 +7,7 @@ import { HeroCard } from '../../components/ui/HeroCard';
 import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatStreak, formatWinRate } from '../../utils/statsLabels';
 import { formatCount } from '../../utils/text';
 

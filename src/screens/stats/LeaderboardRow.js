@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
-import { useIsNarrow } from './useIsNarrow';
 import { AppText } from '../../components/ui/AppText';
 import { CardRow } from '../../components/ui/Card';
 import { Figure } from '../../components/ui/Figure';
@@ -9,6 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { EVENT_STAT_IDS, EVENT_STATS } from '../../config/stats';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useProfileId } from '../../stores/authStore';
 import { getTint } from '../../styles/themes';

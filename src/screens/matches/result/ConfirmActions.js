@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { Banner } from '../../../components/ui/Banner';
 import { Button, ButtonRow } from '../../../components/ui/Button';
 import { Hint } from '../../../components/ui/Hint';
 import { useMatchAction, useRemoveDefault } from '../../../hooks/queries/matches';
@@ -30,7 +31,7 @@ export function ConfirmActions({ match }) {
       {needsOwnConfirmation && <ConfirmButton match={match} action="confirm" label="Confirm" />}
       {isOrganiser && !needsOwnConfirmation && <ConfirmForBothButton match={match} />}
       {isPlayer && own.hasConfirmed && !isOrganiser && (
-        <Button label={`Waiting for ${opponent.shortName}`} icon="clock" isDisabled />
+        <Banner tone="primary" icon="clock" title={`Waiting for ${opponent.shortName}`} />
       )}
       {canScore && (
         <ButtonRow>

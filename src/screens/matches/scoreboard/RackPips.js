@@ -10,9 +10,9 @@ import { radii } from '../../../styles/tokens';
 const FILL_ANIMATION = { duration: 220 };
 
 /** One pip for each rack of the race, filled for each of `racks` in the theme colour `color`. */
-export function RackPips({ racks, target, color }) {
+export function RackPips({ racks, target, color, align }) {
   return (
-    <View style={styles.pips}>
+    <View style={[styles.pips, { justifyContent: align }]}>
       {Array.from({ length: target }, (_, index) => (
         <Pip key={index} kind={racks[index]?.kind} color={color} />
       ))}
@@ -50,7 +50,7 @@ function Pip({ kind, color }) {
 }
 
 const styles = StyleSheet.create({
-  pips: { flexDirection: 'row', justifyContent: 'center', alignItems: 'center', gap: 7 },
+  pips: { flexDirection: 'row', alignItems: 'center', gap: 7 },
   pip: { flex: 1, maxWidth: 26, aspectRatio: 1 },
   circle: {
     position: 'absolute',

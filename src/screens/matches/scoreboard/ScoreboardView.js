@@ -9,6 +9,7 @@ import { Figure } from '../../../components/ui/Figure';
 import { Hint } from '../../../components/ui/Hint';
 import { Screen, ScreenContent } from '../../../components/ui/Screen';
 import { FORMATS } from '../../../config/formats';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useMatchRole } from '../../../hooks/useMatchRole';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useTheme } from '../../../hooks/useTheme';
@@ -101,6 +102,7 @@ function SpectatorHint({ match }) {
 
 function ScoringControls({ match }) {
   const { disabledReason, buttonProps } = useSyncStatus(match.id);
+  const hasIcons = !useIsNarrow();
   const [isDefaultOpen, setIsDefaultOpen] = useState(false);
   return (
     <>
@@ -109,10 +111,10 @@ function ScoringControls({ match }) {
         {disabledReason && `\nLoss by Default ${disabledReason}`}
       </Hint>
       <ButtonRow>
-        <UndoRackButton match={match} icon="undo" />
+        <UndoRackButton match={match} icon={hasIcons && 'undo'} />
         <Button
           label="Loss by Default"
-          icon="lossByDefault"
+          icon={hasIcons && 'lossByDefault'}
           variant="secondary"
           {...buttonProps}
           onPress={() => setIsDefaultOpen(true)}

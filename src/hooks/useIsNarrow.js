@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 const MIN_REGULAR_WIDTH = 360;
 
-/** True on a small phone or with large text, where a name needs the space of its decoration. */
+/** True on a small phone or with large text, where text needs the space of its decoration. */
 export function useIsNarrow() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
