@@ -81,7 +81,7 @@ test('acceptance check 12: racks tapped offline sync in order, with no duplicate
 
   await scoreRack(samPhone, priya);
   await scoreRack(samPhone, sam);
-  await expect(samPhone.getByText('Offline – scoring paused')).toBeVisible();
+  await expect(samPhone.getByRole('alert').getByText('Offline – scoring paused')).toBeVisible();
   await expect(samPhone.getByText('2 racks saved on this phone')).toBeVisible();
   await goOnline(samPhone);
 

@@ -19,7 +19,7 @@ const getRaceToFive = ({ sam, priya }) => ({
 });
 
 async function captureText(phone, text, name) {
-  await expect(phone.getByText(text).first()).toBeVisible();
+  await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
   await capture(phone, name);
 }
 
