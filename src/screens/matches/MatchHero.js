@@ -61,5 +61,5 @@ const styles = StyleSheet.create({
   players: { marginHorizontal: -8 },
   player: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
   link: { alignSelf: 'stretch' },
-  identity: { alignSelf: 'stretch', alignItems: 'center' },
+  identity: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 4 },
 });

@@ -106,5 +106,5 @@ const styles = StyleSheet.create({
   content: { flex: 1, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   compact: { flex: 1 },
   compactDetails: { gap: spacing.sm },
-  compactScore: { width: 56, alignSelf: 'stretch' },
+  compactScore: { width: 64, alignSelf: 'stretch' },
 });
