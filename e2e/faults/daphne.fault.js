@@ -16,7 +16,7 @@ test('phones converge after Daphne is killed mid-match', async ({ openPhone, ser
   await servers.daphne.kill();
   await scoreRack(samPhone, priya);
   await scoreRack(samPhone, sam);
-  await expect(samPhone.getByText('Offline – scoring paused')).toBeVisible();
+  await expect(samPhone.getByRole('alert').getByText('Offline – scoring paused')).toBeVisible();
   await servers.startDaphne();
 
   await expectRackWinners([sam, priya, sam]);

@@ -30,7 +30,7 @@ export async function startMatchOnTwoPhones(openPhone) {
       for (const player of [sam, priya]) {
         await expectRackCount(phone, player, winners.filter((winner) => winner === player).length);
       }
-      await expect(phone.getByText('Offline – scoring paused')).toBeHidden();
+      await expect(phone.getByRole('alert').getByText('Offline – scoring paused')).toBeHidden();
     }
   }
 
