@@ -7,13 +7,18 @@ async function tapButtons(phone, ...names) {
   for (const name of names) await getButton(phone, name).tap();
 }
 
+async function openMembersOnTwoPhones({ api, openPhone }) {
+  const { group, players } = await api.createGroupWithPlayers();
+  const samPhone = await openPhone(players[0], { path: getMembersPath(group) });
+  const priyaPhone = await openPhone(players[1], { path: getMembersPath(group) });
+  return { group, players, samPhone, priyaPhone };
+}
+
 test('acceptance check 7: a format that an admin unticks is disabled in New match, with the reason', async ({
   api,
   openPhone,
 }) => {
-  const { group, players } = await api.createGroupWithPlayers();
-  const samPhone = await openPhone(players[0], { path: getMembersPath(group) });
-  const priyaPhone = await openPhone(players[1], { path: getMembersPath(group) });
+  const { samPhone, priyaPhone } = await openMembersOnTwoPhones({ api, openPhone });
 
   await tapButtons(samPhone, 'Manage Priya Shah');
   await samPhone.getByRole('checkbox', { name: 'Race to 9' }).tap();
@@ -35,9 +40,7 @@ test('a member’s row opens their stats', async ({ api, openPhone }) => {
 });
 
 test('a promoted member gets the admin controls at once', async ({ api, openPhone }) => {
-  const { group, players } = await api.createGroupWithPlayers();
-  const samPhone = await openPhone(players[0], { path: getMembersPath(group) });
-  const priyaPhone = await openPhone(players[1], { path: getMembersPath(group) });
+  const { samPhone, priyaPhone } = await openMembersOnTwoPhones({ api, openPhone });
 
   await tapButtons(samPhone, 'Manage Priya Shah', 'Promote to admin', 'Promote');
 
@@ -48,9 +51,7 @@ test('a member who is removed with a new code loses the group and cannot rejoin'
   api,
   openPhone,
 }) => {
-  const { group, players } = await api.createGroupWithPlayers();
-  const samPhone = await openPhone(players[0], { path: getMembersPath(group) });
-  const priyaPhone = await openPhone(players[1], { path: getMembersPath(group) });
+  const { group, players, samPhone, priyaPhone } = await openMembersOnTwoPhones({ api, openPhone });
 
   await tapButtons(samPhone, 'Manage Priya Shah', 'Remove from group');
   await samPhone.getByRole('checkbox', { name: 'Change the join code too' }).tap();

@@ -1,6 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { NotificationRow } from './NotificationRow';
+import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { Fill, Row } from '../../components/ui/Layout';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenList } from '../../components/ui/ScreenList';
@@ -9,22 +13,13 @@ import {
   useNotifications,
   useUnreadCount,
 } from '../../hooks/queries/notifications';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 
 export function NotificationsScreen() {
   const notificationsQuery = useNotifications();
-  const markAllMutation = useMarkAllNotificationsRead();
-  const markAllButton = useUnreadCount() > 0 && (
-    <Button
-      label="Mark all read"
-      variant="text"
-      isCompact
-      isPending={markAllMutation.isPending}
-      onPress={markAllMutation.mutate}
-    />
-  );
 
   return (
-    <Screen title="Notifications" actions={markAllButton}>
+    <Screen title="Notifications">
       <QueryBoundary query={notificationsQuery} skeletonHeights={[124, 72, 72, 72]}>
         {(notifications) => (
           <ScreenList
@@ -33,6 +28,7 @@ export function NotificationsScreen() {
             renderItem={({ item, index }) => (
               <NotificationRow notification={item} index={index} count={notifications.length} />
             )}
+            header={notifications.length > 0 ? <UnreadSummary /> : undefined}
             empty={
               <EmptyState
                 icon="notifications"
@@ -48,3 +44,31 @@ export function NotificationsScreen() {
     </Screen>
   );
 }
+
+function UnreadSummary() {
+  const unreadCount = useUnreadCount();
+  const markAllMutation = useMarkAllNotificationsRead();
+  return (
+    <Row style={styles.summary}>
+      <Fill>
+        <AppText variant="subheading">
+          {unreadCount > 0 ? `${unreadCount} unread` : 'All caught up'}
+        </AppText>
+      </Fill>
+      {unreadCount > 0 && (
+        <Button
+          label="Mark all read"
+          variant="text"
+          isCompact
+          isPending={markAllMutation.isPending}
+          onPress={markAllMutation.mutate}
+        />
+      )}
+    </Row>
+  );
+}
+
+// The minimum height keeps the rows in position when the button disappears.
+const styles = StyleSheet.create({
+  summary: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+});
