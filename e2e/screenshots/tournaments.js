@@ -66,6 +66,7 @@ async function startLiveMatch(club, tournament) {
 for (const [type, entrantCounts] of Object.entries(ENTRANT_COUNTS_BY_TYPE)) {
   for (const entrantCount of entrantCounts) {
     test(`${type} of ${entrantCount}`, async ({ openPhone }) => {
+      test.slow(entrantCount >= 32, 'It plays up to 127 matches over HTTP.');
       const club = await createClub(entrantCount);
       const [owner, ...members] = club.players;
       // The viewer's fixtures are then in the lower half of the tree.
@@ -143,6 +144,10 @@ test('tournament lists and prompts', async ({ openPhone }) => {
   await captureText(phone, 'Autumn Open', 'tournaments');
   await phone.getByRole('button', { name: /^Winter Championship/ }).tap();
   await captureText(phone, 'LIVE', 'tournament');
+
+  const mia = await api.signIn('mia@example.com');
+  await phone.goto(`/groups/${group.id}/players/${mia.id}`);
+  await captureText(phone, 'Titles', 'tournament-titles');
 });
 
 test('tournament organiser tools', async ({ openPhone }) => {

@@ -18,7 +18,7 @@ function getOpeningAnchorIndex({ columns, metrics, nextFixtureId }) {
 /**
  * Lays a tree out for its leftmost column on screen, and scrolls `page`, a `usePageScroll`: first
  * to `nextFixtureId`, and after `changeAnchor` to the branch that was in view. `shiftByFixtureId`
- * is how far each card was from its new position on screen before that change.
+ * is how far each visible card was from its new position before that change.
  */
 export function useBracketAnchor({ columns, metrics, nextFixtureId, page }) {
   const [anchor, setAnchor] = useState(() => ({
@@ -37,7 +37,9 @@ export function useBracketAnchor({ columns, metrics, nextFixtureId, page }) {
 
   const revealNextFixture = useEffectEvent(() => {
     const node = findNode(nextFixtureId);
-    if (!node || node.y + metrics.cardHeight <= page.getOffset() + viewportHeight) return;
+    // The first row is not worth scrolling the hero away for.
+    if (!node || node.y < metrics.rowPitch) return;
+    if (node.y + metrics.cardHeight <= page.getOffset() + viewportHeight) return;
     const centerY = node.y + metrics.cardHeight / 2;
     page.scrollTo(getCenteredOffset({ centerY, contentHeight: Infinity, viewportHeight }));
   });
@@ -62,9 +64,12 @@ export function useBracketAnchor({ columns, metrics, nextFixtureId, page }) {
       nextHeight: nextLayout.height,
       viewportHeight,
     });
-    const shifts = nextLayout.nodes.map(({ fixture, y }) => {
+    const isOnScreen = (y) => y > -metrics.rowPitch && y < viewportHeight + metrics.rowPitch;
+    const shifts = nextLayout.nodes.flatMap(({ fixture, y }) => {
       const previousNode = findNode(fixture.id);
-      return [fixture.id, previousNode ? previousNode.y - offset - (y - pageOffset) : 0];
+      if (!previousNode) return [];
+      const [fromY, toY] = [previousNode.y - offset, y - pageOffset];
+      return isOnScreen(fromY) || isOnScreen(toY) ? [[fixture.id, fromY - toY]] : [];
     });
     setAnchor({ index, pageOffset, shiftByFixtureId: Object.fromEntries(shifts) });
   }

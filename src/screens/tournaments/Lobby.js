@@ -40,8 +40,8 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
       <TournamentHero tournament={tournament} isAdmin={isAdmin}>
         {isInviting && (
           <Row gap="sm">
-            <StatTile label="Accepted" value={tournament.entrant_count} color="success" />
-            <StatTile label="To answer" value={tournament.pending_count} />
+            <StatTile label="Playing" value={tournament.entrant_count} color="success" />
+            <StatTile label="Waiting" value={tournament.pending_count} />
             <StatTile label="Declined" value={declinedCount} />
           </Row>
         )}

@@ -75,9 +75,10 @@ export function TournamentBoard({ tournament, isAdmin, onRefresh }) {
           {tournament.state === 'finished' ? (
             <ChampionBanner tournament={tournament} />
           ) : (
-            <TournamentHero tournament={tournament} isAdmin={isAdmin} />
+            <TournamentHero tournament={tournament} isAdmin={isAdmin}>
+              <DeciderBanner tournament={tournament} />
+            </TournamentHero>
           )}
-          <DeciderBanner tournament={tournament} />
         </Column>
         <View onLayout={(event) => page.handleLayout('stickyBar', event)} style={styles.stickyBar}>
           {tabs.length > 1 && (
