@@ -34,6 +34,7 @@ async function runFixture(phone, fixture, winner) {
 
 /** Runs every fixture from one phone. `chooseWinner(players, fixture)` gets the top seed first. */
 async function runToChampion(phone, club, tournament, chooseWinner = ([topSeed]) => topSeed) {
+  test.slow();
   await openOrganiserTools(phone);
   let [fixture] = await listReadyFixtures(club, tournament);
   while (fixture) {

@@ -3,7 +3,6 @@ import { View } from 'react-native';
 
 import { useTitles } from '../../hooks/queries/tournaments';
 import { formatTimeAgo } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
 import { describeSetup, joinDetails } from '../../utils/tournamentLabels';
 import { Button } from '../ui/Button';
 import { CardRow } from '../ui/Card';
@@ -26,7 +25,6 @@ export function PlayerTitles({ groupId, profileId }) {
         {titles.map((tournament, index) => {
           const details = joinDetails(
             describeSetup(tournament),
-            formatCount(tournament.entrant_count, 'player'),
             formatTimeAgo(tournament.ended_at),
           );
           return (
