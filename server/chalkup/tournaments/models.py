@@ -86,7 +86,7 @@ class Invitation(BaseModel):
     )
     profile = models.ForeignKey(Profile, on_delete=models.PROTECT, related_name="+")
     state = models.CharField(max_length=8, choices=InvitationState, default=InvitationState.PENDING)
-    # `state` is `declined` because of Start, a cancellation or an admin, and not by the invitee.
+    # `state` is `declined` because of Start, a cancellation, an admin or leaving the group.
     is_closed = models.BooleanField(default=False)
     # The order in which the members were picked, which is the `manual` seeding.
     pick_index = models.PositiveSmallIntegerField()

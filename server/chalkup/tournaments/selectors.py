@@ -72,15 +72,6 @@ def list_starting_entrants(invitations: list[Invitation]) -> list[Invitation]:
     ]
 
 
-def list_open_invitations(invitations: list[Invitation]) -> list[Invitation]:
-    """Return the invitations that count toward the maximum entrant count."""
-    return [
-        invitation
-        for invitation in invitations
-        if invitation.state != InvitationState.DECLINED and invitation.left_at is None
-    ]
-
-
 def load_invitations(tournaments: Iterable[Tournament]) -> dict[UUID, list[Invitation]]:
     """Return each tournament's annotated invitations, by seed and then pick order, in one query."""
     invitations = Invitation.objects.filter(

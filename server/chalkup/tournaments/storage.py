@@ -38,10 +38,6 @@ class StoredBracket:
     def get_profile_id(self, slot: Slot) -> UUID | None:
         return self.entrant_by_seed[slot].profile_id if isinstance(slot, int) else None
 
-    def get_seed(self, profile_id: UUID) -> int:
-        entrants = self.entrant_by_seed.items()
-        return next(seed for seed, entrant in entrants if entrant.profile_id == profile_id)
-
     def get_key(self, fixture_id: UUID | None) -> FixtureKey:
         return next(key for key, row in self.row_by_key.items() if row.id == fixture_id)
 

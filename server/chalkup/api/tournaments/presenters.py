@@ -23,7 +23,6 @@ from chalkup.tournaments.models import (
 from chalkup.tournaments.next_steps import get_next_step
 from chalkup.tournaments.selectors import (
     TournamentDetails,
-    list_open_invitations,
     list_starting_entrants,
     load_invitations,
     load_tournament_details,
@@ -108,10 +107,7 @@ def _describe_summary(
         "champion_id": tournament.champion_id,
         "champion_name": champion and champion.display_name,
         "entrant_count": seeded_count or len(list_starting_entrants(invitations)),
-        "pending_count": sum(
-            invitation.state == InvitationState.PENDING
-            for invitation in list_open_invitations(invitations)
-        ),
+        "pending_count": sum(item.state == InvitationState.PENDING for item in invitations),
         "progress": {
             "played": tournament.played_match_count,
             "total": tournament.total_match_count,

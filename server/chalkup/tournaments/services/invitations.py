@@ -38,7 +38,6 @@ from chalkup.tournaments.models import (
     TournamentState,
 )
 from chalkup.tournaments.publishing import publish_tournament_change
-from chalkup.tournaments.selectors import list_open_invitations, load_invitations
 from chalkup.tournaments.services.persistence import save_invitations
 
 
@@ -96,7 +95,7 @@ def accept_invitation(*, tournament_id: UUID, profile: Profile) -> Tournament:
     require_format_allowed(membership, tournament.format)
     _require_entry_allowance(membership.profile)
     if invitation.state == InvitationState.DECLINED:
-        open_count = len(list_open_invitations(load_invitations([tournament])[tournament.id]))
+        open_count = tournament.invitations.exclude(state=InvitationState.DECLINED).count()
         if open_count >= get_max_entrant_count(tournament.type, membership.group):
             raise InvalidTournamentStateError("This tournament is now full.")
     _answer_invitation(tournament, invitation, InvitationState.ACCEPTED)
@@ -117,8 +116,8 @@ def decline_invitation(*, tournament_id: UUID, profile: Profile) -> Tournament:
 def _send_invitations(tournament: Tournament, *, admin: Profile, entrant_ids: list[UUID]) -> None:
     if len(set(entrant_ids)) < len(entrant_ids):
         raise InvalidInputError("entrant_ids", "Choose each player only once.")
-    existing = load_invitations([tournament])[tournament.id]
-    open_ids = {invitation.profile_id for invitation in list_open_invitations(existing)}
+    existing = list(tournament.invitations.all())
+    open_ids = {item.profile_id for item in existing if item.state != InvitationState.DECLINED}
     new_ids = [profile_id for profile_id in entrant_ids if profile_id not in open_ids]
     require_capacity(tournament, entrant_count=len(open_ids) + len(new_ids), caller=admin)
     _require_eligible_members(tournament, new_ids)

@@ -99,31 +99,34 @@ def withdraw_entrant(*, tournament_id: UUID, profile: Profile, entrant_id: UUID)
         return tournament
     require_state(tournament, *ACTIVE_STATES)
 
-    if tournament.state == TournamentState.RUNNING:
-        _withdraw_from_bracket(tournament, entrant_id)
-    else:
-        invitation.state = InvitationState.DECLINED
-        invitation.is_closed = entrant_id != profile.id
-        invitation.save(update_fields=["state", "is_closed"])
-        publish_tournament_change(tournament)
+    _withdraw_invitation(tournament, invitation, is_voluntary=entrant_id == profile.id)
     return tournament
 
 
 def withdraw_former_member(membership: Membership) -> None:
-    """Withdraw the member from the group's running tournaments. The caller holds its lock."""
-    for tournament in Tournament.objects.filter(
-        group_id=membership.group_id,
-        state=TournamentState.RUNNING,
-        invitations__profile_id=membership.profile_id,
-        invitations__seed__isnull=False,
-    ):
-        _withdraw_from_bracket(tournament, membership.profile_id)
+    """Withdraw the member from the group's active tournaments. The caller holds its lock."""
+    invitations = Invitation.objects.filter(
+        profile_id=membership.profile_id,
+        is_withdrawn=False,
+        tournament__group_id=membership.group_id,
+        tournament__state__in=ACTIVE_STATES,
+    ).exclude(state=InvitationState.DECLINED)
+    for invitation in invitations.select_related("tournament"):
+        _withdraw_invitation(invitation.tournament, invitation, is_voluntary=False)
 
 
-def _withdraw_from_bracket(tournament: Tournament, profile_id: UUID) -> None:
-    stored = load_stored_bracket(tournament)
-    withdraw_seeds(stored.bracket, [stored.get_seed(profile_id)])
-    save_bracket(stored)
+def _withdraw_invitation(
+    tournament: Tournament, invitation: Invitation, *, is_voluntary: bool
+) -> None:
+    if invitation.seed is None:
+        invitation.state = InvitationState.DECLINED
+        invitation.is_closed = not is_voluntary
+        invitation.save(update_fields=["state", "is_closed"])
+        publish_tournament_change(tournament)
+    else:
+        stored = load_stored_bracket(tournament)
+        withdraw_seeds(stored.bracket, [invitation.seed])
+        save_bracket(stored)
 
 
 def _order_by_seeding(tournament: Tournament, entrants: list[Invitation]) -> list[Invitation]:

@@ -1,3 +1,4 @@
+from chalkup.groups.services.groups import join_group
 from chalkup.tournaments.tests.helpers import (
     get_entrant,
     get_message,
@@ -7,8 +8,9 @@ from chalkup.tournaments.tests.helpers import (
     update_membership,
     update_profile,
 )
+from chalkup.workflows.member_removal import remove_member
 from testing.clients import get_error
-from testing.tournaments import add_entrants, invite_entrants
+from testing.tournaments import add_entrants, create_accepted_tournament, invite_entrants
 
 
 def test_accepting_counts_the_entrant(lobby, entrants):
@@ -117,3 +119,25 @@ def test_invitee_removed_by_an_admin_cannot_accept(lobby, admin, entrants):
         403,
         "invitation_required",
     )
+
+
+def test_rejoining_member_cannot_take_a_tournament_past_its_maximum(group, admin):
+    *entrants, replacement = add_entrants(group, 33)
+    tournament = create_accepted_tournament(group, entrants, "double_life")
+    remove_member(group_id=group.id, profile=admin, member_id=entrants[0].id)
+    post_tournament_action(tournament, admin, "invitations", entrant_ids=[replacement.id])
+    post_tournament_action(tournament, replacement, "accept")
+    join_group(profile=entrants[0], code=group.join_code)
+
+    response = post_tournament_action(tournament, admin, "start")
+
+    assert (response.status_code, response.json()["entrant_count"]) == (200, 32)
+
+
+def test_rejoining_member_can_be_invited_again(lobby, group, admin, entrants):
+    remove_member(group_id=group.id, profile=admin, member_id=entrants[0].id)
+    join_group(profile=entrants[0], code=group.join_code)
+
+    post_tournament_action(lobby, admin, "invitations", entrant_ids=[entrants[0].id])
+
+    assert post_tournament_action(lobby, entrants[0], "accept").json()["entrant_count"] == 1
