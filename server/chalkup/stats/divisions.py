@@ -3,13 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
-from fractions import Fraction
 from math import ceil
 
 MIN_PRO_MATCH_COUNT = 10
 WINDOW_SIZE = 20
-PROMOTION_WIN_RATE = Fraction(3, 5)
-RELEGATION_WIN_RATE = Fraction(1, 2)
+PROMOTION_PERCENT = 60
+RELEGATION_PERCENT = 50
 
 
 class Division(StrEnum):
@@ -34,10 +33,10 @@ def calculate_division(results: Sequence[bool]) -> Division:
     """Replay `results`, because between the two thresholds a player keeps their division."""
     division = Division.AMATEUR
     for match_count in range(MIN_PRO_MATCH_COUNT, len(results) + 1):
-        win_rate = _calculate_win_rate(get_window(results, match_count))
-        if win_rate >= PROMOTION_WIN_RATE:
+        window = get_window(results, match_count)
+        if _has_win_percent(window, PROMOTION_PERCENT):
             division = Division.PRO
-        elif win_rate < RELEGATION_WIN_RATE:
+        elif not _has_win_percent(window, RELEGATION_PERCENT):
             division = Division.AMATEUR
     return division
 
@@ -45,25 +44,25 @@ def calculate_division(results: Sequence[bool]) -> Division:
 def calculate_promotion_target(results: Sequence[bool]) -> PromotionTarget:
     """Return the shortest path to Pro for an Amateur."""
     match_count = max(1, MIN_PRO_MATCH_COUNT - len(results))
-    while _project_win_rate(results, [True] * match_count) < PROMOTION_WIN_RATE:
+    while not _has_win_percent(_project_window(results, [True] * match_count), PROMOTION_PERCENT):
         match_count += 1
 
-    window = [*results, *[False] * match_count][-WINDOW_SIZE:]
-    win_count = ceil(PROMOTION_WIN_RATE * len(window)) - sum(window)
+    window = _project_window(results, [False] * match_count)
+    win_count = ceil(PROMOTION_PERCENT * len(window) / 100) - sum(window)
     return PromotionTarget(match_count=match_count, win_count=max(0, win_count))
 
 
 def count_losses_to_relegation(results: Sequence[bool]) -> int:
     """Return the number of consecutive losses that relegates a Pro."""
     loss_count = 1
-    while _project_win_rate(results, [False] * loss_count) >= RELEGATION_WIN_RATE:
+    while _has_win_percent(_project_window(results, [False] * loss_count), RELEGATION_PERCENT):
         loss_count += 1
     return loss_count
 
 
-def _project_win_rate(results: Sequence[bool], future_results: Sequence[bool]) -> Fraction:
-    return _calculate_win_rate([*results, *future_results][-WINDOW_SIZE:])
+def _project_window(results: Sequence[bool], future_results: Sequence[bool]) -> Sequence[bool]:
+    return [*results, *future_results][-WINDOW_SIZE:]
 
 
-def _calculate_win_rate(window: Sequence[bool]) -> Fraction:
-    return Fraction(sum(window), len(window))
+def _has_win_percent(window: Sequence[bool], min_percent: int) -> bool:
+    return 100 * sum(window) >= min_percent * len(window)

@@ -1,8 +1,8 @@
 from collections.abc import Collection
-from typing import Any, NamedTuple, TypedDict, cast
+from typing import Any, NamedTuple, TypedDict
 from uuid import UUID
 
-from django.db.models import CharField, Q, QuerySet, Sum, Value
+from django.db.models import CharField, JSONField, Q, QuerySet, Sum, Value
 from django.db.models.functions import Cast, Coalesce, NullIf
 
 from chalkup.core.formats import MatchFormat
@@ -39,6 +39,9 @@ class LeaderboardSelection(NamedTuple):
 
 
 DISPLAY_NAME = Coalesce(NullIf("profile__display_name", Value("")), Value(UNNAMED_MEMBER_NAME))
+PROFILE_ID_TEXT = Cast("profile_id", CharField())
+# Most rows have no margins, and NULL needs no JSON decoding.
+TIE_MARGINS = NullIf("tie_margins", Value({}, JSONField()))
 EMPTY_GROUP_SELECTION = LeaderboardSelection(MatchFormat.RACE_TO_3, Division.AMATEUR)
 
 
@@ -58,31 +61,8 @@ def get_leaderboard(*, group_id: UUID, match_format: str) -> Leaderboard:
         .filter(format=match_format)
         .annotate(display_name=DISPLAY_NAME)
         .order_by("display_name", "profile_id")
-        .values(
-            "display_name",
-            "division",
-            "played",
-            "won",
-            *SpecialEvent.values,
-            "current_streak",
-            "tie_margins",
-            player_id=Cast("profile_id", CharField()),
-        )
     )
-
-    rows_by_division: dict[Division, dict[str, Any]] = {division: {} for division in Division}
-    margin_by_pair = {}
-    for row in stat_lines:
-        player_id = row["profile_id"] = row.pop("player_id")
-        rows_by_division[row.pop("division")][player_id] = row
-        for opponent_id, margin in row.pop("tie_margins").items():
-            margin_by_pair[player_id, opponent_id] = margin
-            margin_by_pair[opponent_id, player_id] = -margin
-
-    return {
-        division: _rank_rows(row_by_player_id, margin_by_pair)
-        for division, row_by_player_id in rows_by_division.items()
-    }
+    return _rank_stat_lines(stat_lines, "display_name", *SpecialEvent.values, "current_streak")
 
 
 def list_ranked_tiers(*, group_id: UUID, match_format: str) -> list[list[UUID]]:
@@ -98,7 +78,7 @@ def get_standings(
     *, group_id: UUID, match_format: str, profile_ids: Collection[UUID]
 ) -> dict[UUID, Standing]:
     """Return the standing of each of `profile_ids` that the leaderboard lists."""
-    leaderboard = get_leaderboard(group_id=group_id, match_format=match_format)
+    leaderboard = _rank_stat_lines(list_member_stat_lines(group_id).filter(format=match_format))
     profile_id_by_text = {str(profile_id): profile_id for profile_id in profile_ids}
     return {
         profile_id_by_text[row["profile_id"]]: Standing(division, row["rank"])
@@ -123,13 +103,26 @@ def get_default_selection(*, group_id: UUID, profile_id: UUID) -> LeaderboardSel
     return LeaderboardSelection(*selection[:2]) if selection else EMPTY_GROUP_SELECTION
 
 
-def _rank_rows(
-    row_by_player_id: dict[str, Any], margin_by_pair: dict[tuple[str, str], int]
-) -> list[LeaderboardRow]:
-    record_by_player_id = {
-        player_id: Record(row["played"], row["won"]) for player_id, row in row_by_player_id.items()
-    }
-    return [
-        cast(LeaderboardRow, {"rank": rank, **row_by_player_id[player_id]})
-        for player_id, rank in rank_players(record_by_player_id, margin_by_pair).items()
-    ]
+def _rank_stat_lines(
+    stat_lines: QuerySet[StatLine], *field_names: str
+) -> dict[Division, list[Any]]:
+    """Return each division's rows with `rank`, `profile_id`, `played`, `won` and `field_names`."""
+    rows_by_division: dict[Division, dict[str, Any]] = {division: {} for division in Division}
+    margin_by_pair = {}
+    for row in stat_lines.values(
+        "division", "played", "won", *field_names, player_id=PROFILE_ID_TEXT, margins=TIE_MARGINS
+    ):
+        player_id = row["profile_id"] = row.pop("player_id")
+        rows_by_division[row.pop("division")][player_id] = row
+        for opponent_id, margin in (row.pop("margins") or {}).items():
+            margin_by_pair[player_id, opponent_id] = margin
+            margin_by_pair[opponent_id, player_id] = -margin
+
+    leaderboard = {}
+    for division, rows in rows_by_division.items():
+        records = {player_id: Record(row["played"], row["won"]) for player_id, row in rows.items()}
+        ranks = rank_players(records, margin_by_pair)
+        leaderboard[division] = [
+            {"rank": rank, **rows[player_id]} for player_id, rank in ranks.items()
+        ]
+    return leaderboard

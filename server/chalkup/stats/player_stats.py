@@ -6,9 +6,10 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
+from django.db.models import QuerySet
+
 from chalkup.groups.models import Membership
 from chalkup.matches.models import Match
-from chalkup.matches.selectors import load_match_details
 from chalkup.stats.divisions import (
     Division,
     PromotionTarget,
@@ -95,10 +96,7 @@ def get_player_stats(*, member: Membership, viewer_id: UUID) -> PlayerStats:
         current_streak=calculate_current_streak(results),
         best_streak=calculate_best_streak(results),
         head_to_head=None if viewer_id == player_id else Record.from_results(viewer_results),
-        recent_results=[
-            _describe_result(match, player_id)
-            for match in load_match_details(matches.reverse()[:RECENT_RESULT_COUNT])
-        ],
+        recent_results=_list_recent_results(matches, member),
         formats=[
             _describe_format(stat_line, results_by_format[stat_line.format])
             for stat_line in stat_lines
@@ -119,14 +117,28 @@ def _sum_special_events(stat_lines: Collection[StatLine]) -> dict[str, int]:
     }
 
 
-def _describe_result(match: Match, player_id: UUID) -> RecentResult:
+def _list_recent_results(matches: QuerySet[Match], member: Membership) -> list[RecentResult]:
+    recent_matches = list(matches.reverse()[:RECENT_RESULT_COUNT])
+    opponents = Membership.objects.select_related("profile").filter(
+        group_id=member.group_id,
+        profile_id__in=[match.get_opponent_id(member.profile_id) for match in recent_matches],
+    )
+    name_by_profile_id = {opponent.profile_id: opponent.display_name for opponent in opponents}
+    return [
+        _describe_result(match, member.profile_id, name_by_profile_id) for match in recent_matches
+    ]
+
+
+def _describe_result(
+    match: Match, player_id: UUID, name_by_profile_id: dict[UUID, str]
+) -> RecentResult:
     score_by_player_id = dict(zip(match.player_ids, [match.score_a, match.score_b], strict=True))
     opponent_id = match.get_opponent_id(player_id)
     return RecentResult(
         match_id=match.id,
         format=match.format,
         is_win=match.winner_id == player_id,
-        opponent_name=match.membership_by_profile_id[opponent_id].display_name,
+        opponent_name=name_by_profile_id[opponent_id],
         score=score_by_player_id[player_id],
         opponent_score=score_by_player_id[opponent_id],
         confirmed_at=match.confirmed_at,

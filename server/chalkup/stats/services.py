@@ -1,34 +1,22 @@
 """Writes of derived statistics. Except for `rebuild_group_stats`, the caller locks the group."""
 
-from collections import Counter, defaultdict
 from collections.abc import Collection
-from dataclasses import dataclass, field
 from uuid import UUID
 
 from django.db import transaction
+from django.db.models import QuerySet
 
 from chalkup.core.formats import MatchFormat
 from chalkup.core.publishing import get_group_topic, publish_frame
 from chalkup.groups.access import lock_groups
 from chalkup.groups.models import Membership
-from chalkup.matches.models import Match, RackKind
+from chalkup.matches.models import Match
 from chalkup.stats.divisions import Division, calculate_division
-from chalkup.stats.history import EVENT_BY_RACK_KIND, list_confirmed_matches, list_special_racks
+from chalkup.stats.history import PlayerHistory, load_histories
 from chalkup.stats.leaderboards import Standing, get_standings
 from chalkup.stats.models import SpecialEvent, StandingChange, StatLine
 from chalkup.stats.ranking import Record
 from chalkup.stats.streaks import calculate_current_streak
-
-
-@dataclass
-class PlayerHistory:
-    results: list[bool] = field(default_factory=list)
-    count_by_event: Counter[str] = field(default_factory=Counter)
-    margin_by_opponent_id: Counter[UUID] = field(default_factory=Counter)
-
-    @property
-    def record(self) -> Record:
-        return Record.from_results(self.results)
 
 
 def add_result_to_stats(match: Match) -> None:
@@ -71,15 +59,12 @@ def rebuild_group_stats(*, group_id: UUID) -> None:
 
 def rebuild_stat_lines(*, group_id: UUID, match_format: str, profile_ids: Collection[UUID]) -> None:
     """Replace the players' stat lines and divisions with a recount of their confirmed matches."""
-    histories = _load_histories(group_id, match_format, profile_ids)
+    histories = load_histories(
+        group_id=group_id, match_format=match_format, profile_ids=profile_ids
+    )
     stat_lines = StatLine.objects.filter(group_id=group_id, format=match_format)
     stat_lines.filter(profile_id__in=profile_ids).delete()
-
-    records = {
-        profile_id: Record(played, won)
-        for profile_id, played, won in stat_lines.values_list("profile_id", "played", "won")
-    } | {profile_id: history.record for profile_id, history in histories.items()}
-    sort_keys = {profile_id: record.get_sort_key() for profile_id, record in records.items()}
+    sort_keys = _load_sort_keys(stat_lines, histories)
 
     rebuilt_lines = StatLine.objects.bulk_create(
         StatLine(
@@ -100,13 +85,8 @@ def rebuild_stat_lines(*, group_id: UUID, match_format: str, profile_ids: Collec
         for profile_id, history in histories.items()
     )
 
-    divisions = {stat_line.profile_id: stat_line.division for stat_line in rebuilt_lines}
-    for membership in Membership.objects.filter(group_id=group_id, profile_id__in=profile_ids):
-        division = divisions.get(membership.profile_id, Division.AMATEUR)
-        if membership.division.get(match_format, Division.AMATEUR) != division:
-            membership.division[match_format] = division
-            membership.save(update_fields=["division"])
-
+    memberships = Membership.objects.filter(group_id=group_id, profile_id__in=profile_ids)
+    _copy_divisions_to_memberships(memberships, match_format, rebuilt_lines)
     publish_frame(
         topics=[get_group_topic(group_id)],
         frame_type="stats_changed",
@@ -120,36 +100,26 @@ def _rebuild_player_stat_lines(match: Match) -> None:
     )
 
 
-def _load_histories(
-    group_id: UUID, match_format: str, profile_ids: Collection[UUID]
-) -> dict[UUID, PlayerHistory]:
-    """Return the history of each of `profile_ids` that has a confirmed match."""
-    matches = list_confirmed_matches(group_id=group_id, profile_ids=profile_ids).filter(
-        format=match_format
-    )
-    histories: defaultdict[UUID, PlayerHistory] = defaultdict(PlayerHistory)
+def _load_sort_keys(
+    stat_lines: QuerySet[StatLine], histories: dict[UUID, PlayerHistory]
+) -> dict[UUID, tuple[int, int]]:
+    """Return the sort keys of `histories`, and of the `stat_lines` that can tie with them."""
+    records = {profile_id: history.record for profile_id, history in histories.items()}
+    candidates = stat_lines.filter(won__in=[record.won for record in records.values()])
+    for profile_id, played, won in candidates.values_list("profile_id", "played", "won"):
+        records[profile_id] = Record(played, won)
+    return {profile_id: record.get_sort_key() for profile_id, record in records.items()}
 
-    for player_a_id, player_b_id, winner_id, by_default in matches.values_list(
-        "player_a_id", "player_b_id", "winner_id", "by_default"
-    ):
-        for player_id, opponent_id in [(player_a_id, player_b_id), (player_b_id, player_a_id)]:
-            history, is_win = histories[player_id], player_id == winner_id
-            history.results.append(is_win)
-            history.margin_by_opponent_id[opponent_id] += 1 if is_win else -1
-            if by_default and not is_win:
-                history.count_by_event[SpecialEvent.DEFAULTS] += 1
 
-    racks = list_special_racks().filter(match__in=matches)
-    for kind, winner_id, player_a_id, player_b_id in racks.values_list(
-        "kind", "winner_id", "match__player_a_id", "match__player_b_id"
-    ):
-        loser_id = player_b_id if winner_id == player_a_id else player_a_id
-        player_id = loser_id if kind == RackKind.BLACK_BALL_LOSS else winner_id
-        histories[player_id].count_by_event[EVENT_BY_RACK_KIND[kind]] += 1
-
-    return {
-        profile_id: histories[profile_id] for profile_id in profile_ids if profile_id in histories
-    }
+def _copy_divisions_to_memberships(
+    memberships: QuerySet[Membership], match_format: str, stat_lines: list[StatLine]
+) -> None:
+    division_by_profile_id = {line.profile_id: line.division for line in stat_lines}
+    for membership in memberships:
+        division = division_by_profile_id.get(membership.profile_id, Division.AMATEUR)
+        if membership.division.get(match_format, Division.AMATEUR) != division:
+            membership.division[match_format] = division
+            membership.save(update_fields=["division"])
 
 
 def _get_player_standings(match: Match) -> dict[UUID, Standing]:

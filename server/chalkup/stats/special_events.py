@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from operator import itemgetter
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Q, QuerySet, Sum
+from django.db.models import OuterRef, Q, QuerySet, Subquery, Sum
 
 from chalkup.matches.models import Match
 from chalkup.stats.history import EVENT_BY_RACK_KIND, list_confirmed_matches, list_special_racks
@@ -75,4 +75,5 @@ def list_event_matches(
         match=OuterRef("id"),
         kind=RACK_KIND_BY_EVENT[event],
     )
-    return matches.filter(Exists(racks))
+    # PostgreSQL plans `Exists` as a scan of every group's racks. `Subquery` probes each match's.
+    return matches.alias(rack_id=Subquery(racks.values("id")[:1])).filter(rack_id__isnull=False)

@@ -31,6 +31,7 @@ class StoredBracket:
     entrant_by_seed: dict[int, Invitation]
     # In the order of `bracket.fixtures`.
     row_by_key: dict[FixtureKey, Fixture]
+    # The matches that the rows had when they were loaded, and still have.
     match_by_key: dict[FixtureKey, MatchSummary]
     # Whether the rows have yet to be inserted.
     is_new: bool = False

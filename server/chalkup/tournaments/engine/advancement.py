@@ -12,7 +12,6 @@ from chalkup.tournaments.engine.types import (
     FixtureKey,
     Layout,
     Placeholder,
-    Section,
     Slot,
     SlotKey,
 )
@@ -60,8 +59,7 @@ def list_dependent_keys(bracket: Bracket, key: FixtureKey) -> list[FixtureKey]:
 
 def is_group_stage_open(bracket: Bracket) -> bool:
     return any(
-        fixture.decision is None and key.section == Section.GROUP
-        for key, fixture in reversed(bracket.fixtures.items())
+        bracket.fixtures[key].decision is None for key in reversed(bracket.layout.group_keys)
     )
 
 

@@ -1,6 +1,7 @@
 from collections.abc import Mapping
 from dataclasses import dataclass, field
 from enum import StrEnum
+from functools import cached_property
 from typing import NamedTuple
 
 
@@ -70,6 +71,10 @@ class Layout:
     bracket_size: int
     groups: Mapping[str, tuple[int, ...]]
     specs: tuple[FixtureSpec, ...]
+
+    @cached_property
+    def group_keys(self) -> list[FixtureKey]:
+        return [spec.key for spec in self.specs if spec.group_label]
 
 
 @dataclass(slots=True)

@@ -2,22 +2,20 @@
 
 from collections import defaultdict
 from typing import Any
-from uuid import UUID
 
 from django.db.models import QuerySet
 from django.utils import timezone
 
 from chalkup.core.formats import TARGET_BY_FORMAT
 from chalkup.matches.access import lock_matches
-from chalkup.matches.models import OPEN_STATES, CloseReason, Match, MatchState
+from chalkup.matches.models import OPEN_STATES, CloseReason, Match
 from chalkup.matches.services.transitions import close_match
-from chalkup.notifications.models import MessageKey
-from chalkup.notifications.services import build_notifications, send_notifications
 from chalkup.tournaments.engine.labels import get_fixture_names
 from chalkup.tournaments.engine.standings import Standings, compute_standings
 from chalkup.tournaments.engine.types import Decision, FixtureKey
 from chalkup.tournaments.models import Fixture, Invitation, TournamentState
 from chalkup.tournaments.publishing import publish_tournament_change
+from chalkup.tournaments.services.notifications import list_next_matches, notify_next_matches
 from chalkup.tournaments.storage import StoredBracket
 
 FIXTURE_STATE_FIELDS = [
@@ -42,11 +40,11 @@ INVITATION_STATE_FIELDS = [
 
 def save_bracket(stored: StoredBracket) -> None:
     standings = compute_standings(stored.bracket)
-    previous_next_matches = _list_next_matches(stored)
+    previous_next_matches = list_next_matches(stored)
     _save_tournament(stored, standings)
     _save_entrants(stored, standings)
     _save_fixtures(stored)
-    _notify_next_matches(stored, _list_next_matches(stored) - previous_next_matches)
+    notify_next_matches(stored, list_next_matches(stored) - previous_next_matches)
 
 
 def save_invitations(invitations: list[Invitation]) -> None:
@@ -111,6 +109,7 @@ def _save_fixtures(stored: StoredBracket) -> None:
 
         if fixture.decision != Decision.PLAYED and not is_match_current:
             columns["match_id"] = None
+            stored.match_by_key.pop(key, None)
             if is_match_open:
                 is_walkover = has_same_players and fixture.decision == Decision.WALKOVER
                 reason = CloseReason.ENTRANT_WITHDRAWN if is_walkover else CloseReason.FIXTURE_RESET
@@ -153,34 +152,4 @@ def _build_match(stored: StoredBracket, key: FixtureKey) -> Match:
         tournament_fixture_id=stored.row_by_key[key].id,
         tournament_name=tournament.name,
         fixture_label=get_fixture_names(stored.bracket.layout)[key].label,
-    )
-
-
-def _list_next_matches(stored: StoredBracket) -> set[tuple[UUID, UUID]]:
-    """Return each player's id with the id of their earliest undecided match, from the rows."""
-    match_id_by_player_id = {
-        player_id: row.match_id
-        for row in reversed(stored.row_by_key.values())
-        if row.match_id and not row.decision
-        for player_id in row.player_ids
-    }
-    return set(match_id_by_player_id.items())
-
-
-def _notify_next_matches(stored: StoredBracket, next_matches: set[tuple[UUID, UUID]]) -> None:
-    matches = Match.objects.filter(id__in={match_id for _, match_id in next_matches})
-    pending_ids = set(matches.filter(state=MatchState.PENDING_START).values_list("id", flat=True))
-    send_notifications(
-        [
-            notification
-            for player_id, match_id in next_matches
-            if match_id in pending_ids
-            for notification in build_notifications(
-                recipient_ids=[player_id],
-                group_id=stored.tournament.group_id,
-                message_key=MessageKey.FIXTURE_READY,
-                ref_id=match_id,
-                actor_id=None,
-            )
-        ]
     )
