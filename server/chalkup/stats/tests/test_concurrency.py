@@ -4,11 +4,10 @@ import pytest
 from django.db import connection
 
 from chalkup.stats.models import StatLine
-from chalkup.workflows.match_results import confirm_match
 from testing.clients import create_client
 from testing.concurrency import run_concurrently
 from testing.factories import add_member
-from testing.matches import add_rack, start_match
+from testing.stats import create_result
 
 MATCH_COUNT = 16
 PLAYER_COUNT = 4
@@ -29,9 +28,7 @@ def test_16_simultaneous_confirmations_with_shared_players_all_count(group, larg
     requests = []
     for index in range(MATCH_COUNT):
         winner, loser = players[index % PLAYER_COUNT], players[(index + 1) % PLAYER_COUNT]
-        match = start_match(group, winner, loser, "single")
-        add_rack(match, winner=winner, kind="golden_break")
-        confirm_match(match_id=match.id, profile=winner)
+        match = create_result(group, winner=winner, loser=loser, kind="golden_break")
         requests.append(partial(create_client(loser).post, f"/matches/{match.id}/confirm"))
 
     responses = run_concurrently(requests)

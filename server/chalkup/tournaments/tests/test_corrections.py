@@ -7,6 +7,7 @@ from chalkup.tournaments.tests.helpers import (
     get_slot_labels,
     get_state,
     get_tournament,
+    list_notified_ids,
 )
 from chalkup.workflows.member_removal import remove_member
 from testing.api import post_action
@@ -126,3 +127,10 @@ def test_group_correction_resets_the_whole_draw(group_champ, admin, group_entran
 
     assert not list_pending_matches(group_champ).exists()
     assert get_slot_labels(get_fixture(group_champ, "upper")) == ("Group winner", "Group runner-up")
+
+
+def test_players_are_notified_of_a_replacement_match(knockout, admin, entrants):
+    post_action(get_pending_match(knockout, entrants[0], entrants[3]), admin, "void")
+
+    replacement = get_pending_match(knockout, entrants[0], entrants[3])
+    assert list_notified_ids(entrants[0], "fixture_ready")[-1] == replacement.id

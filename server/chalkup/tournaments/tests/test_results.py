@@ -156,3 +156,15 @@ def test_each_type_plays_to_its_champion(group, tournament_type, match_count, fi
     assert (body["state"], body["champion_name"]) == ("finished", "Seed 1")
     assert body["progress"] == {"played": match_count, "total": match_count}
     assert [entrant["final_rank"] for entrant in body["entrants"]] == final_ranks
+
+
+def test_player_is_not_notified_of_a_next_match_that_has_started(
+    group_champ, admin, group_entrants
+):
+    player, last_opponent, first_opponent = (group_entrants[index] for index in (0, 3, 4))
+    match = get_pending_match(group_champ, player, last_opponent)
+    post_action(match, admin, "accept")
+
+    decide_fixture(group_champ, player, first_opponent)
+
+    assert match.id not in list_notified_ids(player, "fixture_ready")

@@ -5,6 +5,7 @@ from chalkup.tournaments.tests.helpers import (
     get_tournament,
     post_tournament_action,
 )
+from chalkup.workflows.account_deletion import delete_account
 from chalkup.workflows.member_removal import remove_member
 from testing.api import post_action
 from testing.clients import get_error
@@ -18,14 +19,14 @@ from testing.tournaments import (
 )
 
 
-def withdraw(tournament, entrant, caller=None):
+def post_withdrawal(tournament, entrant, caller=None):
     return post_tournament_action(
         tournament, caller or entrant, "withdrawals", profile_id=entrant.id
     )
 
 
 def test_withdrawal_is_a_walkover_without_a_match(knockout, entrants):
-    withdraw(knockout, entrants[0])
+    post_withdrawal(knockout, entrants[0])
 
     fixture = get_fixture(knockout, "upper")
     assert (fixture["decision"], fixture["match"]) == ("walkover", None)
@@ -35,30 +36,30 @@ def test_withdrawal_is_a_walkover_without_a_match(knockout, entrants):
 def test_withdrawal_voids_an_unconfirmed_result(knockout, admin, entrants):
     match = finish_fixture(knockout, entrants[0], entrants[3])
 
-    withdraw(knockout, entrants[0], admin)
+    post_withdrawal(knockout, entrants[0], admin)
 
     match.refresh_from_db()
     assert (match.state, match.close_reason) == ("void", "entrant_withdrawn")
 
 
 def test_walkover_counts_in_no_stats(knockout, entrants):
-    withdraw(knockout, entrants[0])
+    post_withdrawal(knockout, entrants[0])
 
     assert not StatLine.objects.exists()
 
 
 def test_entrant_cannot_withdraw_another(knockout, entrants):
-    assert get_error(withdraw(knockout, entrants[0], entrants[1])) == (403, "admin_required")
+    assert get_error(post_withdrawal(knockout, entrants[0], entrants[1])) == (403, "admin_required")
 
 
 def test_withdrawing_someone_who_is_not_invited_is_refused(knockout, admin, player_a):
-    assert get_error(withdraw(knockout, player_a, admin)) == (400, "invalid_input")
+    assert get_error(post_withdrawal(knockout, player_a, admin)) == (400, "invalid_input")
 
 
 def test_withdrawal_from_a_finished_tournament_is_refused(knockout, entrants):
     decide_all_fixtures(knockout, entrants)
 
-    assert get_error(withdraw(knockout, entrants[0])) == (409, "invalid_tournament_state")
+    assert get_error(post_withdrawal(knockout, entrants[0])) == (409, "invalid_tournament_state")
 
 
 def test_leaving_the_group_withdraws_the_entrant(knockout, group, entrants):
@@ -66,6 +67,14 @@ def test_leaving_the_group_withdraws_the_entrant(knockout, group, entrants):
 
     slot = get_fixture(knockout, "upper")["slot_a"]
     assert (slot["label"], slot["is_withdrawn"]) == ("Former member", True)
+
+
+def test_account_deletion_gives_the_opponent_a_walkover(knockout, entrants):
+    post_action(get_pending_match(knockout, entrants[0], entrants[3]), entrants[0], "accept")
+
+    delete_account(profile=entrants[0])
+
+    assert get_fixture(knockout, "upper")["winner_id"] == str(entrants[3].id)
 
 
 def test_removal_voids_a_fixture_result_that_awaits_confirmation(knockout, group, admin, entrants):
@@ -78,7 +87,7 @@ def test_removal_voids_a_fixture_result_that_awaits_confirmation(knockout, group
 
 def test_match_of_a_withdrawn_entrant_cannot_be_reopened(knockout, admin, entrants):
     match = decide_fixture(knockout, entrants[0], entrants[3])
-    withdraw(knockout, entrants[0])
+    post_withdrawal(knockout, entrants[0])
 
     assert get_error(post_action(match, admin, "reopen")) == (409, "invalid_match_state")
 
@@ -96,7 +105,7 @@ def test_tournament_whose_final_yields_a_bye_is_cancelled(knockout, group, admin
 def test_withdrawal_before_the_draw_removes_results_from_the_table(group_champ, group_entrants):
     decide_fixture(group_champ, group_entrants[3], group_entrants[0])
 
-    withdraw(group_champ, group_entrants[0])
+    post_withdrawal(group_champ, group_entrants[0])
 
     rows = get_tournament(group_champ)["group_tables"][0]["rows"]
     assert [row["played"] for row in rows] == [0, 0, 0]
@@ -105,7 +114,7 @@ def test_withdrawal_before_the_draw_removes_results_from_the_table(group_champ, 
 def test_withdrawal_after_the_draw_changes_no_table(group_champ, group_entrants):
     decide_pending_fixtures(group_champ, group_entrants)
 
-    withdraw(group_champ, group_entrants[0])
+    post_withdrawal(group_champ, group_entrants[0])
 
     rows = get_tournament(group_champ)["group_tables"][0]["rows"]
     assert [row["points"] for row in rows] == [4, 2, 0]

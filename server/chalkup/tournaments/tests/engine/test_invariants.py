@@ -34,10 +34,10 @@ SIZES = {
 PLAY_OUT_COUNTS = {KNOCKOUT: 3, DOUBLE_LIFE: 10, GROUP_CHAMP: 1}
 
 
-def play_every_size(tournament_type, play):
+def play_every_size(tournament_type, play_bracket):
     generator = Random(tournament_type)
     return [
-        play(build_bracket(tournament_type, *size), generator)
+        play_bracket(build_bracket(tournament_type, *size), generator)
         for size in SIZES[tournament_type]
         for _ in range(PLAY_OUT_COUNTS[tournament_type])
     ]
@@ -60,18 +60,23 @@ def play_with_disruptions(bracket, generator):
 
 
 @pytest.fixture(scope="module")
-def played():
+def played_brackets():
     return {key: play_every_size(key, play_at_random) for key in SIZES}
 
 
 @pytest.fixture(scope="module")
-def disrupted():
-    return [bracket for key in SIZES for bracket in play_every_size(key, play_with_disruptions)]
+def disrupted_standings():
+    """The entrant count and the final standings of each play-out."""
+    return [
+        (bracket.layout.entrant_count, compute_standings(bracket))
+        for key in SIZES
+        for bracket in play_every_size(key, play_with_disruptions)
+    ]
 
 
 @pytest.mark.parametrize("tournament_type", SIZES)
-def test_there_is_exactly_one_champion(played, tournament_type):
-    for bracket in played[tournament_type]:
+def test_there_is_exactly_one_champion(played_brackets, tournament_type):
+    for bracket in played_brackets[tournament_type]:
         standings = compute_standings(bracket)
 
         first_seeds = [seed for seed, rank in standings.final_ranks.items() if rank == 1]
@@ -79,41 +84,41 @@ def test_there_is_exactly_one_champion(played, tournament_type):
 
 
 @pytest.mark.parametrize("tournament_type", [KNOCKOUT, GROUP_CHAMP])
-def test_the_preview_states_the_matches_that_are_played(played, tournament_type):
-    for bracket in played[tournament_type]:
+def test_the_preview_states_the_matches_that_are_played(played_brackets, tournament_type):
+    for bracket in played_brackets[tournament_type]:
         assert build_preview(bracket.layout).match_count == len(list_played_fixtures(bracket))
 
 
-def test_a_knockout_has_one_match_fewer_than_entrants(played):
-    for bracket in played[KNOCKOUT]:
+def test_a_knockout_has_one_match_fewer_than_entrants(played_brackets):
+    for bracket in played_brackets[KNOCKOUT]:
         assert len(list_played_fixtures(bracket)) == bracket.layout.entrant_count - 1
 
 
-def test_double_life_has_2n_minus_2_or_2n_minus_1_matches(played):
+def test_double_life_has_2n_minus_2_or_2n_minus_1_matches(played_brackets):
     differences = {
         2 * bracket.layout.entrant_count - len(list_played_fixtures(bracket))
-        for bracket in played[DOUBLE_LIFE]
+        for bracket in played_brackets[DOUBLE_LIFE]
     }
 
     assert differences == {1, 2}
 
 
-def test_everyone_but_the_double_life_champion_loses_exactly_twice(played):
-    for bracket in played[DOUBLE_LIFE]:
+def test_everyone_but_the_double_life_champion_loses_exactly_twice(played_brackets):
+    for bracket in played_brackets[DOUBLE_LIFE]:
         losses = Counter(seed for f in list_played_fixtures(bracket) for seed in f.losing_seeds)
 
         assert losses.pop(compute_standings(bracket).champion_seed, 0) < 2
         assert list(losses.values()) == [2] * (bracket.layout.entrant_count - 1)
 
 
-def test_groups_have_three_to_six_players(played):
-    sizes = {len(seeds) for b in played[GROUP_CHAMP] for seeds in b.layout.groups.values()}
+def test_groups_have_three_to_six_players(played_brackets):
+    sizes = {len(seeds) for b in played_brackets[GROUP_CHAMP] for seeds in b.layout.groups.values()}
 
     assert sizes == {3, 4, 5, 6}
 
 
-def test_group_mates_meet_exactly_once_before_the_final(played):
-    for bracket in played[GROUP_CHAMP]:
+def test_group_mates_meet_exactly_once_before_the_final(played_brackets):
+    for bracket in played_brackets[GROUP_CHAMP]:
         meeting_counts = Counter(
             frozenset(fixture.seeds)
             for fixture in list_played_fixtures(bracket)
@@ -124,8 +129,8 @@ def test_group_mates_meet_exactly_once_before_the_final(played):
             assert {meeting_counts[frozenset(pair)] for pair in combinations(seeds, 2)} == {1}
 
 
-def test_nobody_plays_twice_in_one_group_round(played):
-    for bracket in played[GROUP_CHAMP]:
+def test_nobody_plays_twice_in_one_group_round(played_brackets):
+    for bracket in played_brackets[GROUP_CHAMP]:
         appearances = [
             (key.round, seed)
             for key, fixture in bracket.fixtures.items()
@@ -136,10 +141,10 @@ def test_nobody_plays_twice_in_one_group_round(played):
         assert len(appearances) == len(set(appearances))
 
 
-def test_a_disrupted_tournament_still_ends(disrupted):
-    assert all(compute_standings(bracket).is_complete for bracket in disrupted)
+def test_a_disrupted_tournament_still_ends(disrupted_standings):
+    assert all(standings.is_complete for _, standings in disrupted_standings)
 
 
-def test_a_disrupted_tournament_ranks_every_entrant(disrupted):
-    for bracket in disrupted:
-        assert len(compute_standings(bracket).final_ranks) == bracket.layout.entrant_count
+def test_a_disrupted_tournament_ranks_every_entrant(disrupted_standings):
+    for entrant_count, standings in disrupted_standings:
+        assert len(standings.final_ranks) == entrant_count
