@@ -1808,8 +1808,8 @@ components:
           x-spec-enum-id: 7badce2c15c09080
         is_closed:
           type: boolean
-          description: Declined by Start, a cancellation or an admin, and not by the
-            invitee.
+          description: Declined by Start, a cancellation, an admin or leaving the
+            group.
         is_eligible:
           type: boolean
           description: A member who may play the format. Start drops anyone else.

@@ -1,6 +1,7 @@
 import { formatCount } from './text';
 import { DIVISIONS, EVENT_STATS } from '../config/stats';
 
+const NO_BREAK_SPACE = '\u00a0';
 const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
 
 export function formatOrdinal(rank) {
@@ -81,5 +82,6 @@ export function describeEventRacks(match, event, profileId) {
     .filter((rack) => (rack.winner_id === profileId) === isCountedForWinner)
     .map((rack) => rack.seq);
   if (seqs.length === 0) return '';
-  return `${seqs.length === 1 ? 'Rack' : 'Racks'} ${seqs.join(', ')}`;
+  const text = `${seqs.length === 1 ? 'Rack' : 'Racks'} ${seqs.join(', ')}`;
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }

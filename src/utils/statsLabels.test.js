@@ -71,5 +71,5 @@ test('a Black Ball Loss names the racks that the player lost', () => {
 
   const text = describeEventRacks(buildMatch({ racks }), 'black_ball_losses', PRIYA.id);
 
-  expect(text).toBe('Racks 1, 3');
+  expect(text).toBe('Racks\u00a01,\u00a03');
 });

@@ -121,5 +121,6 @@ const useStyles = createStylesHook((theme) => ({
   event: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   eventCount: { fontWeight: '400' },
   count: { minWidth: 24, textAlign: 'right' },
-  winRate: { minWidth: 50, textAlign: 'right' },
+  // Fits "100%", which would otherwise push its row's counts out of their columns.
+  winRate: { minWidth: 54, textAlign: 'right' },
 }));

@@ -35,7 +35,7 @@ export function WinRateTrend({ formats }) {
         <Row>
           <RowText
             title={`Won ${latestWindow.won} of ${latestWindow.played}`}
-            subtitle={`${FORMATS[format].label} · Last ${DIVISION_WINDOW_SIZE} only`}
+            subtitle={`${FORMATS[format].label} · The last ${DIVISION_WINDOW_SIZE} count`}
           />
           <Figure size={32}>{formatWinRate(latestWindow)}</Figure>
         </Row>

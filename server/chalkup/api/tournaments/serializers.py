@@ -32,7 +32,7 @@ class EntrantSerializer(Serializer):
     is_member = serializers.BooleanField()
     invitation_state = serializers.ChoiceField(InvitationState.choices)
     is_closed = serializers.BooleanField(
-        help_text="Declined by Start, a cancellation or an admin, and not by the invitee."
+        help_text="Declined by Start, a cancellation, an admin or leaving the group."
     )
     is_eligible = serializers.BooleanField(
         help_text="A member who may play the format. Start drops anyone else."

@@ -1,18 +1,9 @@
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
-from chalkup.workflows.match_results import confirm_match
 from testing.clients import create_client
 from testing.factories import add_member
-from testing.matches import finish_match, start_match
-from testing.stats import play_match
-
-
-def count_queries(function):
-    with CaptureQueriesContext(connection) as queries:
-        function()
-    return len(queries)
+from testing.queries import count_queries
+from testing.stats import create_result, play_match
 
 
 def add_history(group, player, *, opponent_count):
@@ -32,24 +23,19 @@ def add_history(group, player, *, opponent_count):
 )
 def test_read_query_count_does_not_grow_with_members_or_matches(path, group, player_a):
     client = create_client(player_a)
-
-    def fetch_path():
-        response = client.get(f"/groups/{group.id}/{path.format(profile_id=player_a.id)}")
-        assert response.status_code == 200
-
+    url = f"/groups/{group.id}/{path.format(profile_id=player_a.id)}"
     add_history(group, player_a, opponent_count=1)
-    expected_count = count_queries(fetch_path)
+    expected_count = count_queries(client.get, url)
 
     add_history(group, player_a, opponent_count=4)
 
-    assert count_queries(fetch_path) == expected_count
+    assert count_queries(client.get, url) == expected_count
 
 
 def test_confirmation_query_count_does_not_grow_with_members_or_matches(group, player_a, player_b):
     def count_confirmation_queries():
-        match = finish_match(start_match(group, player_a, player_b, "single"))
-        confirm_match(match_id=match.id, profile=player_a)
-        return count_queries(lambda: confirm_match(match_id=match.id, profile=player_b))
+        match = create_result(group, winner=player_a, loser=player_b)
+        return count_queries(create_client(player_b).post, f"/matches/{match.id}/confirm")
 
     expected_count = count_confirmation_queries()
 

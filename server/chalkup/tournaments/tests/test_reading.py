@@ -2,8 +2,6 @@ import json
 from unittest import mock
 
 import pytest
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 
 from chalkup.api.tournaments.serializers import (
     TournamentOptionsSerializer,
@@ -12,6 +10,7 @@ from chalkup.api.tournaments.serializers import (
 )
 from chalkup.tournaments.tests.helpers import get_tournament, post_tournament_action
 from testing.clients import create_client
+from testing.queries import count_queries
 from testing.tournaments import (
     add_entrants,
     create_accepted_tournament,
@@ -22,12 +21,6 @@ from testing.tournaments import (
 )
 
 LARGEST_SIZES = [("knockout", 64), ("double_life", 32), ("group_champ", 64)]
-
-
-def count_queries(send_request, url):
-    with CaptureQueriesContext(connection) as queries:
-        assert send_request(url).status_code == 200
-    return len(queries)
 
 
 def render_with_schema(serializer_class, body):
