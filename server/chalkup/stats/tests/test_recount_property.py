@@ -20,7 +20,8 @@ from chalkup.workflows.member_removal import remove_member
 from testing.factories import add_member
 from testing.matches import add_rack, start_match
 
-RANDOM_SEED = 1
+# This sequence includes promotions, a relegation and a history longer than the division window.
+RANDOM_SEED = 3
 STEP_COUNT = 80
 FORMATS = ["single", "r3"]
 RACK_KINDS = ["normal", "golden_break", "whitewash", "black_ball_loss"]

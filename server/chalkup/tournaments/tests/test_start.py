@@ -134,6 +134,14 @@ def test_ranked_seeding_follows_the_leaderboard_with_unlisted_entrants_last(grou
     assert list_seeded_names(tournament)[:2] == ["Seed 4", "Seed 3"]
 
 
+def test_ranked_seeding_breaks_ties_at_random(group):
+    entrants = add_entrants(group, 16)
+
+    tournament = create_running_tournament(group, entrants, seeding="ranked")
+
+    assert list_seeded_names(tournament) != [entrant.display_name for entrant in entrants]
+
+
 def test_group_player_is_notified_of_their_next_fixture_only(group_champ, group_entrants):
     first_match = get_pending_match(group_champ, group_entrants[3], group_entrants[4])
 
