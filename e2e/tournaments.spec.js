@@ -16,11 +16,6 @@ import {
 const getPath = (tournament) => `/tournaments/${tournament.id}`;
 const selectTab = (phone, name) => phone.getByRole('tab', { name }).tap();
 
-async function openOrganiserTools(phone) {
-  await getButton(phone, 'Tournament options').tap();
-  await phone.getByRole('dialog').getByLabel('Organiser tools').tap();
-}
-
 /** Starts, scores and confirms a Single Rack fixture from the organiser tools on `phone`. */
 async function runFixture(phone, fixture, winner) {
   const pairing = `${fixture.slot_a.label} v ${fixture.slot_b.label}`;
@@ -35,7 +30,7 @@ async function runFixture(phone, fixture, winner) {
 /** Runs every fixture from one phone. `chooseWinner(players, fixture)` gets the top seed first. */
 async function runToChampion(phone, club, tournament, chooseWinner = ([topSeed]) => topSeed) {
   test.slow();
-  await openOrganiserTools(phone);
+  await getButton(phone, 'Organiser tools').tap();
   let [fixture] = await listReadyFixtures(club, tournament);
   while (fixture) {
     await runFixture(phone, fixture, chooseWinner(getFixturePlayers(club, fixture), fixture));
@@ -138,7 +133,7 @@ test('a no-show loses by default, and the bracket moves on', async ({ openPhone 
   const tournament = await startTournament(club);
   const phone = await openPhone(club.owner, { path: getPath(tournament) });
 
-  await openOrganiserTools(phone);
+  await getButton(phone, 'Organiser tools').tap();
   await getButton(phone, 'No-show: Mia Wong v Priya Shah').tap();
   await phone.getByRole('radio', { name: 'Mia Wong' }).tap();
   await getButton(phone, 'Loss by Default').tap();
@@ -154,7 +149,7 @@ test('a corrected result sends the other player through', async ({ openPhone }) 
   await playFixture(club, tournament.fixtures[1]);
   const phone = await openPhone(club.owner, { path: getPath(tournament) });
 
-  await openOrganiserTools(phone);
+  await getButton(phone, 'Organiser tools').tap();
   await selectTab(phone, 'Results');
   await getButton(phone, 'Correct: Mia Wong v Priya Shah').tap();
   await getButton(phone, 'Reopen match').tap();

@@ -164,7 +164,7 @@ test('tournament organiser tools', async ({ openPhone }) => {
 
   const phone = await openPhone(club.owner, { path: `/tournaments/${tournament.id}` });
   await captureText(phone, 'live now', 'tournament-spectator');
-  await getButton(phone, 'Organiser tools').tap();
+  await getButton(phone, 'Run the matches').tap();
   await expectText(phone, 'Ready to start');
   await captureTabs(phone, 'tournament-organiser');
   await phone.getByRole('tab', { name: 'To play' }).tap();

@@ -51,6 +51,16 @@ export function describeFixture(fixture, match, profileId) {
   return `${fixture.label}: ${details.filter(Boolean).join(', ')}`;
 }
 
+/** Returns the `winnerName`, `loserName` and `score`, "5–4" or "by default", of an ended match. */
+export function getFixtureResult(fixture, match) {
+  const sides = getFixtureSides(fixture, match);
+  // The fixture has no winner until the match is confirmed.
+  const isWonByA = fixture.winner_id ? sides[0].isWinner : match.score_a > match.score_b;
+  const [winner, loser] = isWonByA ? sides : sides.reverse();
+  const score = match.by_default ? 'by default' : `${winner.score}–${loser.score}`;
+  return { winnerName: winner.name, loserName: loser.name, score };
+}
+
 export function describePairing(fixture) {
   return `${fixture.slot_a.label} v ${fixture.slot_b.label}`;
 }

@@ -1,4 +1,4 @@
-import { describePairing, getFixtureSides } from './fixtures';
+import { describePairing, getFixtureResult } from './fixtures';
 import { formatCount } from './text';
 import { FORMATS } from '../config/formats';
 import { TOURNAMENT_TYPES } from '../config/tournaments';
@@ -37,10 +37,8 @@ export function describeWinningResult({ fixtures }) {
   const round = fixture.label.toLowerCase();
   if (fixture.decision !== 'played') return `Won the ${round} by walkover`;
 
-  const sides = getFixtureSides(fixture, fixture.match);
-  const [winner, loser] = sides[0].isWinner ? sides : sides.reverse();
-  const score = fixture.match.by_default ? 'by default' : `${winner.score}–${loser.score}`;
-  return `Beat ${loser.name} ${score} in the ${round}`;
+  const { loserName, score } = getFixtureResult(fixture, fixture.match);
+  return `Beat ${loserName} ${score} in the ${round}`;
 }
 
 /**

@@ -31,7 +31,7 @@ export function BracketTree({ tournament, columns, metrics, scrollX, page }) {
   const isPositionedRef = useRef(false);
   const isMotionReduced = useReducedMotion();
   const nextFixtureId = tournament.next_step?.fixture?.id;
-  const titleDeciderId = tournament.champion_id && tournament.fixtures.at(-1).id;
+  const titleFixtureId = tournament.champion_id && tournament.fixtures.at(-1).id;
   const { anchorIndex, layout, shiftByFixtureId, changeAnchor } = useBracketAnchor({
     columns,
     metrics,
@@ -90,7 +90,7 @@ export function BracketTree({ tournament, columns, metrics, scrollX, page }) {
                 fixture={fixture}
                 metrics={metrics}
                 isNext={fixture.id === nextFixtureId}
-                isTitleDecider={fixture.id === titleDeciderId}
+                isTitleFixture={fixture.id === titleFixtureId}
               />
             </Animated.View>
           );

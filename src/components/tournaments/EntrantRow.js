@@ -1,29 +1,50 @@
 import { StyleSheet } from 'react-native';
 
 import { useProfileId } from '../../stores/authStore';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
+import { PlayerLink } from '../stats/PlayerLink';
 import { CardRow } from '../ui/Card';
 import { Figure } from '../ui/Figure';
 import { Monogram } from '../ui/Monogram';
 import { RowText } from '../ui/RowText';
 
-/** An entrant or member after an optional `rank`, and then `children`. The rest is `CardRow`'s. */
-export function EntrantRow({ entrant, subtitle, rank, children, ...props }) {
-  const isViewer = entrant.profile_id === useProfileId();
+/**
+ * Row `index` of `count`: an optional `rank`, the entrant, and then `children`. The name opens a
+ * current member's stats in `groupId`. `status` is what screen readers say after the name.
+ */
+export function EntrantRow({ groupId, entrant, index, count, rank, status, subtitle, children }) {
+  const { profile_id: profileId, display_name: name } = entrant;
+  const isViewer = profileId === useProfileId();
   return (
-    <CardRow {...props}>
-      {rank && (
-        <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
-          {rank}
-        </Figure>
-      )}
-      <Monogram id={entrant.profile_id} name={entrant.display_name} />
-      <RowText
-        title={isViewer ? `${entrant.display_name} (you)` : entrant.display_name}
-        subtitle={subtitle}
-      />
+    <CardRow index={index} count={count} style={styles.row}>
+      <PlayerLink
+        groupId={groupId}
+        profileId={profileId}
+        label={[name, status, subtitle].filter(Boolean).join(', ')}
+        isDisabled={entrant.is_member === false}
+        style={styles.link}
+      >
+        {rank && (
+          <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
+            {rank}
+          </Figure>
+        )}
+        <Monogram id={profileId} name={name} />
+        <RowText title={isViewer ? `${name} (you)` : name} subtitle={subtitle} />
+      </PlayerLink>
       {children}
     </CardRow>
   );
 }
 
-const styles = StyleSheet.create({ rank: { minWidth: 20, textAlign: 'center' } });
+const styles = StyleSheet.create({
+  row: { gap: spacing.sm },
+  link: {
+    flex: 1,
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  rank: { minWidth: 20, textAlign: 'center' },
+});

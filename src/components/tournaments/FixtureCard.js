@@ -20,7 +20,7 @@ import { Touchable } from '../ui/Touchable';
  * One fixture of a tree, below a caption with its status and the code by which later slots refer
  * to it. It opens its match, if it has one. `isNext` marks the viewer's next fixture.
  */
-export const FixtureCard = memo(function FixtureCard({ fixture, metrics, isNext, isTitleDecider }) {
+export const FixtureCard = memo(function FixtureCard({ fixture, metrics, isNext, isTitleFixture }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const profileId = useProfileId();
@@ -37,13 +37,13 @@ export const FixtureCard = memo(function FixtureCard({ fixture, metrics, isNext,
     !hasPlayer && styles.empty,
     isNext && styles.next,
     match?.state === 'live' && styles.live,
-    isTitleDecider && styles.titleDecider,
+    isTitleFixture && styles.titleFixture,
   ];
   const slots = (
     <>
-      <Slot side={sideA} hasSeedColumn={hasPlayer} hasTrophy={isTitleDecider && sideA.isWinner} />
+      <Slot side={sideA} hasSeedColumn={hasPlayer} hasTrophy={isTitleFixture && sideA.isWinner} />
       <View style={styles.separator} />
-      <Slot side={sideB} hasSeedColumn={hasPlayer} hasTrophy={isTitleDecider && sideB.isWinner} />
+      <Slot side={sideB} hasSeedColumn={hasPlayer} hasTrophy={isTitleFixture && sideB.isWinner} />
     </>
   );
 
@@ -121,7 +121,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   next: { borderColor: colors.primary },
   live: { borderColor: colors.success, boxShadow: `0 0 8px ${withOpacity(colors.success, 0.3)}` },
-  titleDecider: { borderColor: colors.highlight },
+  titleFixture: { borderColor: colors.highlight },
   separator: { height: 1, backgroundColor: colors.border },
   slot: { flex: 1, paddingHorizontal: 9 },
   seed: { minWidth: 13, flexShrink: 0, fontWeight: '400' },

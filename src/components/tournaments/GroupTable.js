@@ -8,6 +8,7 @@ import { useProfileId } from '../../stores/authStore';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
 import { formatCount } from '../../utils/text';
 import { groupByRound } from '../../utils/tournamentTabs';
+import { PlayerLink } from '../stats/PlayerLink';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { LiveChip } from '../ui/Chip';
@@ -23,10 +24,11 @@ function formatDifference(difference) {
   return `${difference > 0 ? '+' : '−'}${Math.abs(difference)}`;
 }
 
-/** One group's standings with the qualification line, above its `fixtures`, which fold away. */
-export function GroupTable({ table, fixtures, isInitiallyExpanded }) {
+/** One group's standings with the qualification line, above its fixtures, which fold away. */
+export function GroupTable({ tournament, table, isInitiallyExpanded }) {
   const styles = useStyles();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const fixtures = tournament.fixtures.filter((fixture) => fixture.group_label === table.label);
   const hasLiveMatch = useFixtureMatchStates(fixtures).includes('live');
   const decidedCount = fixtures.filter((fixture) => fixture.decision !== null).length;
   const summary = `Matches · ${decidedCount} of ${fixtures.length} played`;
@@ -56,6 +58,7 @@ export function GroupTable({ table, fixtures, isInitiallyExpanded }) {
       {table.rows.map((row, index) => (
         <StandingRow
           key={row.profile_id}
+          tournament={tournament}
           row={row}
           rank={index + 1}
           isFinal={table.is_final}
@@ -93,9 +96,10 @@ export function GroupTable({ table, fixtures, isInitiallyExpanded }) {
   );
 }
 
-function StandingRow({ row, rank, isFinal, isFirstBelowLine }) {
+function StandingRow({ tournament, row, rank, isFinal, isFirstBelowLine }) {
   const styles = useStyles();
   const isViewer = row.profile_id === useProfileId();
+  const entrant = tournament.entrants.find((item) => item.profile_id === row.profile_id);
   const name = isViewer ? 'You' : row.display_name;
   const nameColor = row.is_qualifying ? 'text' : 'secondaryText';
   const difference = formatDifference(row.rack_difference);
@@ -108,10 +112,11 @@ function StandingRow({ row, rank, isFinal, isFirstBelowLine }) {
   ];
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={label.filter(Boolean).join(', ')}
+    <PlayerLink
+      groupId={tournament.group_id}
+      profileId={row.profile_id}
+      isDisabled={!entrant.is_member}
+      label={label.filter(Boolean).join(', ')}
       style={[styles.row, isFirstBelowLine && styles.qualificationLine]}
     >
       <View style={[styles.marker, row.is_qualifying && styles.qualifying]} />
@@ -134,7 +139,7 @@ function StandingRow({ row, rank, isFinal, isFirstBelowLine }) {
       <Figure size={19} style={styles.cell}>
         {row.points}
       </Figure>
-    </View>
+    </PlayerLink>
   );
 }
 

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
+import { CollapsibleList } from './CollapsibleList';
 import { GroupCard } from './GroupCard';
 import { LiveMatchHero } from './LiveMatchHero';
 import { ProfileButton } from './ProfileButton';
+import { OwnPromptSection, WaitingPromptSection } from './PromptSections';
 import { WelcomeCard } from './WelcomeCard';
-import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
-import { TournamentPromptCard } from '../../components/tournaments/TournamentPromptCard';
 import { AppText } from '../../components/ui/AppText';
 import { Button, ButtonRow } from '../../components/ui/Button';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
@@ -15,12 +15,6 @@ import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useGroups } from '../../hooks/queries/groups';
 import { useOpenMatches } from '../../hooks/queries/matches';
-import { useTournamentPrompts } from '../../hooks/queries/tournaments';
-import { useMatchPrompts } from '../../hooks/useMatchPrompts';
-
-// The remaining kinds of a tournament's next step are open matches, which have their own cards.
-const OWN_STEP_KINDS = ['invited', 'play'];
-const WAITING_STEP_KINDS = ['wait_for_start', 'wait_for_match', 'wait_for_groups'];
 
 export function HomeScreen() {
   const queryClient = useQueryClient();
@@ -46,8 +40,9 @@ export function HomeScreen() {
         {(groups) => (
           <ScreenContent onRefresh={() => queryClient.invalidateQueries()}>
             <LiveMatches groups={groups} />
-            <Prompts />
+            <OwnPromptSection />
             {groups.length === 0 ? <WelcomeCard /> : <Groups groups={groups} />}
+            <WaitingPromptSection />
           </ScreenContent>
         )}
       </QueryBoundary>
@@ -57,7 +52,7 @@ export function HomeScreen() {
 
 function LiveMatches({ groups }) {
   const openMatches = useOpenMatches().data ?? [];
-  return openMatches
+  const heroes = openMatches
     .filter((match) => match.state === 'live')
     .map((match) => (
       <LiveMatchHero
@@ -66,42 +61,7 @@ function LiveMatches({ groups }) {
         groupName={groups.find(({ id }) => id === match.group_id)?.name}
       />
     ));
-}
-
-function Prompts() {
-  const matchPrompts = useMatchPrompts();
-  const tournamentPrompts = useTournamentPrompts().data ?? [];
-  const filterByStepKind = (kinds) =>
-    tournamentPrompts.filter((prompt) => kinds.includes(prompt.next_step.kind));
-  return (
-    <>
-      <PromptSection
-        title="Needs you"
-        matchPrompts={matchPrompts.filter(({ action }) => action)}
-        tournamentPrompts={filterByStepKind(OWN_STEP_KINDS)}
-      />
-      <PromptSection
-        title="Waiting on others"
-        matchPrompts={matchPrompts.filter(({ action }) => !action)}
-        tournamentPrompts={filterByStepKind(WAITING_STEP_KINDS)}
-      />
-    </>
-  );
-}
-
-function PromptSection({ title, matchPrompts, tournamentPrompts }) {
-  if (matchPrompts.length + tournamentPrompts.length === 0) return null;
-  return (
-    <>
-      <SectionTitle>{title}</SectionTitle>
-      {matchPrompts.map((prompt) => (
-        <MatchPromptCard key={prompt.match.id} prompt={prompt} />
-      ))}
-      {tournamentPrompts.map((prompt) => (
-        <TournamentPromptCard key={prompt.id} prompt={prompt} />
-      ))}
-    </>
-  );
+  return <CollapsibleList name="Live matches" items={heroes} collapsedCount={1} />;
 }
 
 function Groups({ groups }) {

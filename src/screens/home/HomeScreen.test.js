@@ -46,6 +46,28 @@ test('a request appears when its frame arrives', async () => {
   expect(await screen.findByText('Priya wants a Race to 3')).toBeOnTheScreen();
 });
 
+describe('with five requests', () => {
+  const getRequestCards = () => screen.getAllByText('Priya wants a Race to 3');
+
+  beforeEach(async () => {
+    const requests = ['a', 'b', 'c', 'd', 'e'].map((id) =>
+      buildMatch({ id, state: 'pending_start', player_a: PRIYA, player_b: SAM }),
+    );
+    server.onGet('/profile/open-matches').reply(200, requests);
+    await renderApp();
+  });
+
+  test('only two come before the groups', () => {
+    expect(getRequestCards()).toHaveLength(2);
+  });
+
+  test('Show more lists the rest', () => {
+    fireEvent.press(screen.getByRole('button', { name: 'Show 3 more: Needs you' }));
+
+    expect(getRequestCards()).toHaveLength(5);
+  });
+});
+
 test('a 401 returns to Sign in', async () => {
   server.onGet('/groups').reply(401, buildError('not_authenticated', 'Sign in to continue.'));
 

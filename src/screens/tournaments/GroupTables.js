@@ -3,7 +3,8 @@ import { Hint } from '../../components/ui/Hint';
 import { useProfileId } from '../../stores/authStore';
 
 /** Every group's table. During the group stage the viewer's own comes first, with its fixtures. */
-export function GroupTables({ tournament: { group_tables: tables, fixtures } }) {
+export function GroupTables({ tournament }) {
+  const tables = tournament.group_tables;
   const profileId = useProfileId();
   const ownTable = tables.find(
     (table) => !table.is_final && table.rows.some((row) => row.profile_id === profileId),
@@ -16,7 +17,7 @@ export function GroupTables({ tournament: { group_tables: tables, fixtures } }) 
         <GroupTable
           key={table.label}
           table={table}
-          fixtures={fixtures.filter((fixture) => fixture.group_label === table.label)}
+          tournament={tournament}
           isInitiallyExpanded={table === ownTable}
         />
       ))}

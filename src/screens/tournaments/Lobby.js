@@ -1,19 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { StartWithoutAnswersDialog, WithdrawEntrantDialog } from './TournamentDialogs';
+import { WithdrawEntrantDialog } from './TournamentDialogs';
 import { TournamentHero } from './TournamentHero';
 import { EntrantRow } from '../../components/tournaments/EntrantRow';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
-import { Hint } from '../../components/ui/Hint';
 import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { StatTile } from '../../components/ui/StatTile';
+import { Touchable } from '../../components/ui/Touchable';
 import { FORMATS } from '../../config/formats';
-import { useTournamentAction } from '../../hooks/queries/tournaments';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 
 const CHIP_BY_INVITATION_STATE = {
   accepted: { label: 'Accepted', tone: 'success' },
@@ -69,24 +70,27 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
     const chip = CHIP_BY_INVITATION_STATE[entrant.invitation_state];
     const warning =
       !entrant.is_eligible && `Can’t play ${FORMATS[tournament.format].label}, so will be left out`;
-    const removalProps = canEdit &&
-      entrant.invitation_state !== 'declined' && {
-        label: [entrant.display_name, chip.label, warning].filter(Boolean).join(', '),
-        accessibilityHint: 'Removes this player',
-        onPress: () => setEntrantToRemove(entrant),
-      };
     return (
       <EntrantRow
+        groupId={tournament.group_id}
         entrant={entrant}
+        status={chip.label}
         subtitle={warning}
         index={index}
         count={entrants.length}
-        {...removalProps}
       >
-        <Row gap="xs">
+        <View aria-hidden>
           <Chip {...chip} />
-          {removalProps && <Icon name="close" size={18} color="secondaryText" />}
-        </Row>
+        </View>
+        {canEdit && entrant.invitation_state !== 'declined' && (
+          <Touchable
+            label={`Remove ${entrant.display_name}`}
+            onPress={() => setEntrantToRemove(entrant)}
+            style={styles.removeButton}
+          >
+            <Icon name="close" size={18} color="secondaryText" />
+          </Touchable>
+        )}
       </EntrantRow>
     );
   }
@@ -111,23 +115,14 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
   );
 }
 
-export function StartTournamentFooter({ tournament }) {
-  const [isAsking, setIsAsking] = useState(false);
-  const startMutation = useTournamentAction(tournament.id, 'start');
-  const blocker = tournament.start_blocker;
-  return (
-    <>
-      <Hint>{blocker?.message ?? `Makes the draw for ${tournament.entrant_count} players.`}</Hint>
-      <Button
-        label="Start"
-        icon="play"
-        isDisabled={Boolean(blocker)}
-        isPending={startMutation.isPending}
-        onPress={tournament.pending_count > 0 ? () => setIsAsking(true) : startMutation.mutate}
-      />
-      {isAsking && (
-        <StartWithoutAnswersDialog tournament={tournament} onClose={() => setIsAsking(false)} />
-      )}
-    </>
-  );
-}
+const styles = StyleSheet.create({
+  // The touch target extends into the row's padding, which leaves more width for the name.
+  removeButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.md,
+  },
+});

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { EntrantRow } from '../../components/tournaments/EntrantRow';
@@ -25,9 +24,8 @@ function describeRecord({ profile_id: profileId, is_withdrawn: isWithdrawn }, fi
   );
 }
 
-/** A finished tournament's entrants by final rank. A row opens the player's stats. */
+/** A finished tournament's entrants by final rank. */
 export function Placings({ tournament: { group_id: groupId, entrants, fixtures } }) {
-  const navigation = useNavigation();
   const rankedEntrants = entrants
     .filter((entrant) => entrant.final_rank)
     .sort((first, second) => first.final_rank - second.final_rank);
@@ -36,17 +34,15 @@ export function Placings({ tournament: { group_id: groupId, entrants, fixtures }
     <View>
       {rankedEntrants.map((entrant, index) => {
         const { profile_id: profileId, final_rank: rank } = entrant;
-        const record = describeRecord(entrant, fixtures);
         return (
           <EntrantRow
             key={profileId}
             index={index}
             count={rankedEntrants.length}
             entrant={entrant}
-            subtitle={record}
-            label={`${entrant.display_name}, ${describeRank(rank, entrants)}, ${record}`}
-            isDisabled={!entrant.is_member}
-            onPress={() => navigation.navigate('PlayerStats', { groupId, profileId })}
+            groupId={groupId}
+            status={describeRank(rank, entrants)}
+            subtitle={describeRecord(entrant, fixtures)}
             rank={rank}
           >
             {PODIUM_BY_RANK[rank] && <Icon {...PODIUM_BY_RANK[rank]} size={22} />}

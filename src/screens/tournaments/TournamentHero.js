@@ -61,7 +61,7 @@ export function TournamentHero({ tournament, isAdmin, children }) {
       {nextStep && <NextStepAction tournament={tournament} />}
       {isWatching && isAdmin && (
         <Button
-          label="Organiser tools"
+          label="Run the matches"
           onPress={() => navigation.navigate('Organiser', { tournamentId: id })}
         />
       )}

@@ -25,22 +25,7 @@ export function TournamentMenu({ tournament, isAdmin }) {
     viewer?.invitation_state === 'accepted' && !viewer.is_withdrawn && !viewer.final_rank;
   const closeOverlay = () => setOverlay(null);
 
-  function openOrganiser() {
-    closeOverlay();
-    navigation.navigate('Organiser', { tournamentId: id });
-  }
-
   const options = [
-    isAdmin &&
-      (state === 'running' || state === 'finished') && {
-        icon: 'admin',
-        tone: 'primary',
-        label: 'Organiser tools',
-        description: isActive
-          ? 'Start, score or confirm any match, and deal with no-shows.'
-          : 'Correct a result.',
-        onPress: openOrganiser,
-      },
     isActive &&
       isEntered && {
         icon: 'signOut',
@@ -62,6 +47,13 @@ export function TournamentMenu({ tournament, isAdmin }) {
     <>
       {state === 'finished' && (
         <IconButton icon="share" label="Share result" onPress={() => shareResult(tournament)} />
+      )}
+      {isAdmin && (state === 'running' || state === 'finished') && (
+        <IconButton
+          icon="admin"
+          label="Organiser tools"
+          onPress={() => navigation.navigate('Organiser', { tournamentId: id })}
+        />
       )}
       {options.length > 0 && (
         <IconButton icon="more" label="Tournament options" onPress={() => setOverlay('menu')} />

@@ -1,4 +1,5 @@
-import { Lobby, StartTournamentFooter } from './Lobby';
+import { Lobby } from './Lobby';
+import { StartTournamentFooter } from './StartTournamentFooter';
 import { TournamentBoard } from './TournamentBoard';
 import { TournamentMenu } from './TournamentMenu';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';

@@ -18,8 +18,11 @@ import {
 } from '../../../test/tournamentFixtures';
 import { setServerReachable } from '../../stores/networkStore';
 
+const MIA_STATS_URL = '/groups/thursday/members/mia/stats';
+
 const getButton = (name) => screen.getByRole('button', { name });
-const countReads = () => server.history.get.filter(({ url }) => url === '/tournaments/cup').length;
+const listReadUrls = () => server.history.get.map(({ url }) => url);
+const countReads = () => listReadUrls().filter((url) => url === '/tournaments/cup').length;
 
 async function pressButton(name) {
   fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
@@ -105,7 +108,7 @@ describe('the bracket', () => {
   });
 });
 
-test('a group table reads out who is in a qualifying place', async () => {
+describe('a group table', () => {
   const row = { played: 2, won: 2, rack_difference: 4, points: 4, is_qualifying: true };
   const rows = [{ profile_id: MIA.id, display_name: MIA.display_name, ...row }];
   const fixtures = [
@@ -113,12 +116,26 @@ test('a group table reads out who is in a qualifying place', async () => {
     buildFinal(['Group winner', 'Group runner-up']),
   ];
   const tables = [{ label: 'A', is_final: false, rows }];
+  const tournament = buildTournament({
+    type: 'group_champ',
+    next_step: null,
+    fixtures,
+    group_tables: tables,
+  });
 
-  await renderTournament(
-    buildTournament({ type: 'group_champ', next_step: null, fixtures, group_tables: tables }),
-  );
+  test('reads out who is in a qualifying place', async () => {
+    await renderTournament(tournament);
 
-  expect(screen.getByLabelText(/^1\. Mia Wong, 4 points.*qualifying place$/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^1\. Mia Wong, 4 points.*qualifying place$/)).toBeOnTheScreen();
+  });
+
+  test('opens a player’s stats from their row', async () => {
+    await renderTournament(tournament);
+
+    await pressButton(/^1\. Mia Wong/);
+
+    expect(listReadUrls()).toContain(MIA_STATS_URL);
+  });
 });
 
 describe('the champion banner', () => {
@@ -153,6 +170,33 @@ describe('the lobby', () => {
 
     expect(screen.getByText(blocker.message)).toBeOnTheScreen();
     expect(getButton('Start')).toBeDisabled();
+  });
+
+  test('offers the plans to an owner whose plan blocks Start', async () => {
+    const blocker = { code: 'subscription_required', message: 'This needs the Club plan.' };
+    await renderTournament(buildLobby({ start_blocker: blocker }));
+
+    await pressButton('See plans');
+
+    expect(screen.getByRole('heading', { name: 'Subscription' })).toBeOnTheScreen();
+  });
+
+  test('opens an entrant’s stats from their name', async () => {
+    await renderTournament(buildLobby());
+
+    await pressButton('Mia Wong, Accepted');
+
+    expect(listReadUrls()).toContain(MIA_STATS_URL);
+  });
+
+  test('removes an entrant after asking', async () => {
+    server.onPost('/tournaments/cup/withdrawals').reply(200, buildLobby());
+    await renderTournament(buildLobby());
+
+    await pressButton('Remove Leo Park');
+    await pressButton('Remove');
+
+    expect(JSON.parse(server.history.post[0].data)).toEqual({ profile_id: LEO.id });
   });
 
   test('asks before Start leaves out those who have not answered', async () => {

@@ -155,6 +155,15 @@ describe('creation', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
+  test('offers the plans to an owner who needs Club for their entrants', async () => {
+    await goToEntrants({ types: [{ ...KNOCKOUT_OPTION, max_entrant_count: 3 }] });
+    await press('Select all');
+
+    await press('See plans');
+
+    expect(screen.getByRole('heading', { name: 'Subscription' })).toBeOnTheScreen();
+  });
+
   test('the review states the byes', async () => {
     await goToReview();
 

@@ -1,12 +1,12 @@
 import { CreationWizard } from './CreationWizard';
-import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { QueryBoundary } from '../../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../../components/ui/Screen';
 import { useMembers } from '../../../hooks/queries/members';
 import { useTournamentOptions } from '../../../hooks/queries/tournaments';
+import { SeePlansButton } from '../SeePlansButton';
 
-export function CreateTournamentScreen({ navigation, route }) {
+export function CreateTournamentScreen({ route }) {
   const { groupId } = route.params;
   const optionsQuery = useTournamentOptions(groupId);
   const membersQuery = useMembers(groupId);
@@ -30,12 +30,7 @@ export function CreateTournamentScreen({ navigation, route }) {
               title="Run your own tournament"
               message={blocker.message}
             >
-              {blocker.code === 'subscription_required' && (
-                <Button
-                  label="See plans"
-                  onPress={() => navigation.navigate('Subscription', { reason: 'tournaments' })}
-                />
-              )}
+              {blocker.code === 'subscription_required' && <SeePlansButton reason="tournaments" />}
             </EmptyState>
           </ScreenContent>
         )}

@@ -4,7 +4,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 
 import { DrawStep } from './DrawStep';
-import { EntrantsStep, findEntrantCountProblem } from './EntrantsStep';
+import { EntrantsStep, findEntrantCountProblem, isClubRequired } from './EntrantsStep';
 import { FormatStep } from './FormatStep';
 import { ReviewStep } from './ReviewStep';
 import { TypeStep } from './TypeStep';
@@ -15,9 +15,12 @@ import { Dialog } from '../../../components/ui/Dialog';
 import { Hint } from '../../../components/ui/Hint';
 import { Column } from '../../../components/ui/Layout';
 import { Screen } from '../../../components/ui/Screen';
+import { useGroup } from '../../../hooks/queries/groups';
 import { useCreateTournament } from '../../../hooks/queries/tournaments';
 import { useBackInterception } from '../../../hooks/useBackInterception';
+import { useProfileId } from '../../../stores/authStore';
 import { isEligible } from '../EntrantPicker';
+import { SeePlansButton } from '../SeePlansButton';
 
 const STEPS = [
   { Step: TypeStep, title: 'Name it and pick a type' },
@@ -42,11 +45,14 @@ function buildDraft(values, members) {
 /** One form over several steps. Every kind of Back returns one step and keeps the choices. */
 export function CreationWizard({ groupId, options, members }) {
   const navigation = useNavigation();
+  const profileId = useProfileId();
+  const isOwner = useGroup(groupId).data?.owner_id === profileId;
   const createMutation = useCreateTournament();
   const [stepIndex, setStepIndex] = useState(0);
   const [exitAction, setExitAction] = useState(null);
   const form = useForm({
     defaultValues: {
+      group_id: groupId,
       name: '',
       type: 'knockout',
       format: 'r3',
@@ -69,10 +75,9 @@ export function CreationWizard({ groupId, options, members }) {
   const submitStep = form.handleSubmit(() => {
     Keyboard.dismiss();
     if (!isLastStep) return setStepIndex(stepIndex + 1);
-    return createMutation.mutate(
-      { group_id: groupId, ...draft },
-      { onSuccess: ({ id }) => navigation.replace('Tournament', { tournamentId: id }) },
-    );
+    return createMutation.mutate(draft, {
+      onSuccess: ({ id }) => navigation.replace('Tournament', { tournamentId: id }),
+    });
   });
 
   const header = (
@@ -93,6 +98,9 @@ export function CreationWizard({ groupId, options, members }) {
       footer={
         <>
           {problem && <Hint>{problem}</Hint>}
+          {problem && isOwner && isClubRequired(draft, limits) && (
+            <SeePlansButton reason="entrants" variant="secondary" />
+          )}
           <Button
             label={isLastStep ? 'Send invitations' : 'Continue'}
             trailingIcon={isLastStep ? undefined : 'arrowRight'}

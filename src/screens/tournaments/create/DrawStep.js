@@ -21,7 +21,13 @@ export function DrawStep({ header, draft, options, members, onChange }) {
   function renderSeed({ item: profileId, index }) {
     const member = members.find((item) => item.profile_id === profileId);
     return (
-      <EntrantRow entrant={member} index={index} count={entrantIds.length} rank={index + 1}>
+      <EntrantRow
+        groupId={draft.group_id}
+        entrant={member}
+        index={index}
+        count={entrantIds.length}
+        rank={index + 1}
+      >
         {index > 0 && (
           <IconButton
             icon="arrowUp"

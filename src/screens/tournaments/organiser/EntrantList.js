@@ -21,7 +21,13 @@ export function EntrantList({ tournament, searchText, ...listProps }) {
       isWithdrawn ? 'Withdrew' : rank && `Finished ${describeRank(rank, tournament.entrants)}`,
     );
     return (
-      <EntrantRow entrant={entrant} subtitle={subtitle} index={index} count={entrants.length}>
+      <EntrantRow
+        groupId={tournament.group_id}
+        entrant={entrant}
+        subtitle={subtitle}
+        index={index}
+        count={entrants.length}
+      >
         {tournament.state === 'running' && !isWithdrawn && !rank && (
           <Button
             label="Withdraw"

@@ -8,17 +8,14 @@ import { Monogram } from '../../../components/ui/Monogram';
 import { MutationDialog } from '../../../components/ui/MutationDialog';
 import { useMatchAction } from '../../../hooks/queries/matches';
 import { INLINE_ERRORS } from '../../../hooks/queries/queryClient';
-import { getFixtureSides } from '../../../utils/fixtures';
+import { getFixtureResult } from '../../../utils/fixtures';
 import { ActionDialog } from '../../matches/ActionDialog';
 
 const RESET_NOTICE = 'Later matches that depend on it are redrawn.';
 
 /** Confirms `match` for both players, at the revision that the admin saw. */
 export function ConfirmResultDialog({ fixture, match, onClose }) {
-  const [winner, loser] = getFixtureSides(fixture, match).sort(
-    (first, second) => second.score - first.score,
-  );
-  const result = match.by_default ? 'by default' : `${winner.score}–${loser.score}`;
+  const { winnerName, loserName, score } = getFixtureResult(fixture, match);
   return (
     <ActionDialog
       match={match}
@@ -26,7 +23,7 @@ export function ConfirmResultDialog({ fixture, match, onClose }) {
       body={{ score_revision: match.score_revision }}
       icon="success"
       title="Confirm for both players?"
-      message={`${winner.name} beat ${loser.name} ${result}. The result counts straight away.`}
+      message={`${winnerName} beat ${loserName} ${score}. The result counts straight away.`}
       confirmLabel="Confirm result"
       onClose={onClose}
     />

@@ -1,0 +1,52 @@
+import { CollapsibleList } from './CollapsibleList';
+import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
+import { TournamentPromptCard } from '../../components/tournaments/TournamentPromptCard';
+import { SectionTitle } from '../../components/ui/SectionTitle';
+import { useTournamentPrompts } from '../../hooks/queries/tournaments';
+import { useMatchPrompts } from '../../hooks/useMatchPrompts';
+
+const COLLAPSED_CARD_COUNT = 2;
+// The kinds of a tournament's next step that appear in neither section are open matches.
+const WAITING_STEP_KINDS = ['wait_for_match', 'wait_for_groups', 'wait_for_start'];
+
+function renderMatchCards(prompts) {
+  return prompts.map((prompt) => <MatchPromptCard key={prompt.match.id} prompt={prompt} />);
+}
+
+function renderTournamentCards(prompts, stepKinds) {
+  return stepKinds
+    .flatMap((kind) => prompts.filter((prompt) => prompt.next_step.kind === kind))
+    .map((prompt) => <TournamentPromptCard key={prompt.id} prompt={prompt} />);
+}
+
+/** What the profile has to do. Disputes come last, because nobody is waiting at the table. */
+export function OwnPromptSection() {
+  const matchPrompts = useMatchPrompts().filter(({ action }) => action);
+  const tournamentPrompts = useTournamentPrompts().data ?? [];
+  const cards = [
+    ...renderMatchCards(matchPrompts.filter(({ match }) => match.state !== 'disputed')),
+    ...renderTournamentCards(tournamentPrompts, ['play', 'invited']),
+    ...renderMatchCards(matchPrompts.filter(({ match }) => match.state === 'disputed')),
+  ];
+  return <PromptSection title="Needs you" cards={cards} />;
+}
+
+export function WaitingPromptSection() {
+  const matchPrompts = useMatchPrompts().filter(({ action }) => !action);
+  const tournamentPrompts = useTournamentPrompts().data ?? [];
+  const cards = [
+    ...renderMatchCards(matchPrompts),
+    ...renderTournamentCards(tournamentPrompts, WAITING_STEP_KINDS),
+  ];
+  return <PromptSection title="Waiting on others" cards={cards} />;
+}
+
+function PromptSection({ title, cards }) {
+  if (cards.length === 0) return null;
+  return (
+    <>
+      <SectionTitle>{title}</SectionTitle>
+      <CollapsibleList name={title} items={cards} collapsedCount={COLLAPSED_CARD_COUNT} />
+    </>
+  );
+}
