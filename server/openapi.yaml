@@ -509,6 +509,12 @@ paths:
       operationId: remove_member
       description: Remove a member or, with the caller's own id, leave the group.
       parameters:
+      - in: query
+        name: change_join_code
+        schema:
+          type: boolean
+          default: false
+        description: Also regenerate the join code. Admins only.
       - in: path
         name: group_id
         schema:

@@ -162,11 +162,9 @@ if APP_STORE_KEY_ID := env.str("APP_STORE_KEY_ID", default=""):
     APP_STORE_PRIVATE_KEY = env.str("APP_STORE_PRIVATE_KEY", multiline=True)
     APP_STORE_ISSUER_ID = env.str("APP_STORE_ISSUER_ID")
     APPLE_BUNDLE_ID = env.str("APPLE_BUNDLE_ID")
-    APP_STORE_API_URL = env.str(
-        "APP_STORE_API_URL", default="https://api.storekit.itunes.apple.com"
-    )
+    APP_STORE_API_URL = env.str("APP_STORE_API_URL", default="https://api.storekit.apple.com")
     APP_STORE_SANDBOX_API_URL = env.str(
-        "APP_STORE_SANDBOX_API_URL", default="https://api.storekit-sandbox.itunes.apple.com"
+        "APP_STORE_SANDBOX_API_URL", default="https://api.storekit-sandbox.apple.com"
     )
     BILLING_STORES["app_store"] = "chalkup.billing.stores.app_store.fetch_app_store_purchase"
 

@@ -24,8 +24,9 @@ export function updateMember(groupId, profileId, data) {
  * With the caller's own `profileId`, leaves the group.
  * @param {string} groupId
  * @param {string} profileId
+ * @param {{change_join_code?: boolean}} [params]
  * @returns {Promise<void>}
  */
-export function removeMember(groupId, profileId) {
-  return sendRequest('DELETE', `/groups/${groupId}/members/${profileId}`);
+export function removeMember(groupId, profileId, params) {
+  return sendRequest('DELETE', `/groups/${groupId}/members/${profileId}`, { params });
 }

@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from chalkup.api.base import ApiView
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
-from chalkup.groups.access import get_membership
+from chalkup.groups.access import require_membership
 from chalkup.groups.models import Role
 from chalkup.groups.selectors import list_members
 from chalkup.groups.services.members import update_member
@@ -33,10 +33,16 @@ class UpdateMemberSerializer(Serializer):
     )
 
 
+class RemoveMemberQuerySerializer(Serializer):
+    change_join_code = serializers.BooleanField(
+        default=False, help_text="Also regenerate the join code. Admins only."
+    )
+
+
 class MemberListView(ApiView):
     @extend_schema(operation_id="list_members", responses=MemberSerializer(many=True))
     def get(self, request: Request, group_id: UUID) -> Response:
-        get_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
         return Response(MemberSerializer(list_members(group_id), many=True).data)
 
 
@@ -51,10 +57,15 @@ class MemberView(ApiView):
         )
         return Response(MemberSerializer(member).data)
 
-    @extend_schema(operation_id="remove_member", responses={204: None})
+    @extend_schema(
+        operation_id="remove_member",
+        parameters=[RemoveMemberQuerySerializer],
+        responses={204: None},
+    )
     def delete(self, request: Request, group_id: UUID, profile_id: UUID) -> Response:
         """Remove a member or, with the caller's own id, leave the group."""
-        remove_member(group_id=group_id, profile=self.profile, member_id=profile_id)
+        query = self.validate_query(RemoveMemberQuerySerializer)
+        remove_member(group_id=group_id, profile=self.profile, member_id=profile_id, **query)
         return Response(status=HTTPStatus.NO_CONTENT)
 
 

@@ -24,26 +24,14 @@ RECOVERY_PERIOD = timedelta(days=60)
 
 def record_purchase(*, profile: Profile, store: str, purchase_token: str) -> Profile:
     """Store what `store` reports about `purchase_token`, and return the updated profile."""
-    requested_at = timezone.now()
-    purchase = fetch_purchase(store=store, purchase_token=purchase_token, profile_id=profile.id)
-    _save_purchase(
-        purchase,
-        profile_id=profile.id,
-        store=store,
-        purchase_token=purchase_token,
-        requested_at=requested_at,
-    )
-    if purchase.acknowledge is not None:
-        # The check after `RETRY_INTERVAL` repeats a failed acknowledgement.
-        with suppress(OutsideServiceError):
-            purchase.acknowledge()
+    _sync_purchase(profile_id=profile.id, store=store, purchase_token=purchase_token)
     return Profile.objects.get(id=profile.id)
 
 
 def recheck_subscription(*, subscription: Subscription) -> None:
     try:
-        record_purchase(
-            profile=subscription.profile,
+        purchase = _sync_purchase(
+            profile_id=subscription.profile_id,
             store=subscription.store,
             purchase_token=subscription.purchase_token,
         )
@@ -53,14 +41,34 @@ def recheck_subscription(*, subscription: Subscription) -> None:
     except PurchaseOwnershipError:
         _end_subscription(subscription)
     except UnknownPurchaseError:
-        if subscription.expires_at is None or subscription.expires_at <= timezone.now():
-            _end_subscription(subscription)
+        _end_subscription_if_expired(subscription)
+    else:
+        # The App Store can answer with another of the same customer's subscriptions.
+        if purchase.external_id != subscription.external_id:
+            _end_subscription_if_expired(subscription)
 
 
 def delete_subscriptions(*, profile: Profile) -> None:
     """Release a locked profile's purchases, so that a new profile can restore them."""
     profile.subscriptions.all().delete()
     _update_plan(profile)
+
+
+def _sync_purchase(*, profile_id: UUID, store: str, purchase_token: str) -> StorePurchase:
+    requested_at = timezone.now()
+    purchase = fetch_purchase(store=store, purchase_token=purchase_token, profile_id=profile_id)
+    _save_purchase(
+        purchase,
+        profile_id=profile_id,
+        store=store,
+        purchase_token=purchase_token,
+        requested_at=requested_at,
+    )
+    if purchase.acknowledge is not None:
+        # The check after `RETRY_INTERVAL` repeats a failed acknowledgement.
+        with suppress(OutsideServiceError):
+            purchase.acknowledge()
+    return purchase
 
 
 @transaction.atomic
@@ -131,6 +139,11 @@ def _get_next_check_time(
     if purchase.acknowledge is not None or expires_at <= now:
         return now + RETRY_INTERVAL
     return min(now + CHECK_INTERVAL, expires_at)
+
+
+def _end_subscription_if_expired(subscription: Subscription) -> None:
+    if subscription.expires_at is None or subscription.expires_at <= timezone.now():
+        _end_subscription(subscription)
 
 
 @transaction.atomic

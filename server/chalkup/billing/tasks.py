@@ -21,5 +21,5 @@ def queue_due_subscription_checks() -> None:
 @shared_task
 def check_subscription(subscription_id: str) -> None:
     # Empty if the account was deleted since the scan.
-    for subscription in Subscription.objects.filter(id=subscription_id).select_related("profile"):
+    for subscription in Subscription.objects.filter(id=subscription_id):
         recheck_subscription(subscription=subscription)

@@ -13,6 +13,7 @@ from chalkup.groups.access import (
 from chalkup.groups.errors import OwnershipTransferRequiredError
 from chalkup.groups.models import Membership
 from chalkup.groups.selectors import list_members
+from chalkup.groups.services.groups import regenerate_join_code
 from chalkup.groups.services.members import deactivate_membership
 from chalkup.matches.access import lock_matches
 from chalkup.matches.errors import InvalidMatchStateError
@@ -23,7 +24,9 @@ from chalkup.tournaments.services.lifecycle import withdraw_former_member
 
 
 @transaction.atomic
-def remove_member(*, group_id: UUID, profile: Profile, member_id: UUID) -> None:
+def remove_member(
+    *, group_id: UUID, profile: Profile, member_id: UUID, change_join_code: bool = False
+) -> None:
     """Remove a member as an admin or, when `member_id` is the caller's, leave the group."""
     caller = lock_group_for_member(group_id=group_id, profile=profile)
     member = get_membership(group_id=group_id, profile_id=member_id)
@@ -33,6 +36,9 @@ def remove_member(*, group_id: UUID, profile: Profile, member_id: UUID) -> None:
         require_admin(caller)
         if member.is_admin:
             require_owner(caller)
+    if change_join_code:
+        # In this transaction, so that the member can neither read the new code nor use the old.
+        regenerate_join_code(group_id=group_id, profile=profile)
     end_membership(membership=member)
 
 

@@ -50,7 +50,9 @@ class MockAppStore(MockService):
         status=1,
         environment="production",
         bundle_id=APP_ID,
+        **renewal_fields,
     ):
+        renewal = {"autoRenewStatus": 1, **renewal_fields}
         transaction = {
             "originalTransactionId": token,
             "bundleId": bundle_id,
@@ -62,7 +64,7 @@ class MockAppStore(MockService):
             "originalTransactionId": token,
             "status": status,
             "signedTransactionInfo": jwt.encode(transaction, jwt.Key.load(EC_KEY, "ES256")),
-            "signedRenewalInfo": jwt.encode({"autoRenewStatus": 1}, jwt.Key.load(EC_KEY, "ES256")),
+            "signedRenewalInfo": jwt.encode(renewal, jwt.Key.load(EC_KEY, "ES256")),
         }
         return {"store": "app_store", "purchase_token": token}
 

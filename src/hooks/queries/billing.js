@@ -43,6 +43,12 @@ export function usePurchasePlan() {
   const submitEntitlement = useSubmitEntitlement();
   return useMutation({
     async mutationFn(planId) {
+      // Before any payment: the store account's subscription may be another profile's, which the
+      // server refuses, or an earlier purchase of this plan that was never verified.
+      const heldEntitlement = await billing.currentEntitlement();
+      const profile = heldEntitlement && (await submitEntitlement(heldEntitlement));
+      if (profile?.plan === planId) return { status: 'purchased', profile };
+
       const { status, entitlement } = await billing.purchase(planId, profileId);
       if (status === 'purchased') return { status, profile: await submitEntitlement(entitlement) };
       // The server then notices the payment even if the app stays closed. `useSyncEntitlement`

@@ -2,7 +2,6 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { getGroupKey, invalidateGroup } from './groups';
 import { INLINE_ERRORS, PERSISTED_QUERY } from './queryClient';
-import { regenerateJoinCode } from '../../api/groups';
 import { listMembers, removeMember, updateMember } from '../../api/members';
 
 const getMembersKey = (groupId) => getGroupKey(groupId, 'members');
@@ -38,11 +37,7 @@ export function useUpdateMember(groupId, profileId, options) {
 export function useRemoveMember(groupId, profileId) {
   const queryClient = useQueryClient();
   return useMutation({
-    async mutationFn({ shouldChangeCode }) {
-      // In this order, the removed member has no moment in which the old code readmits them.
-      if (shouldChangeCode) await regenerateJoinCode(groupId);
-      await removeMember(groupId, profileId);
-    },
+    mutationFn: (params) => removeMember(groupId, profileId, params),
     meta: INLINE_ERRORS,
     onSettled: () => invalidateGroup(queryClient, groupId),
   });

@@ -14,6 +14,7 @@ from chalkup.accounts.identities import (
 from chalkup.core.outside_services import call_service
 
 ISSUERS = ("accounts.google.com", "https://accounts.google.com")
+GMAIL_SUFFIXES = ("@gmail.com", "@googlemail.com")
 CERTIFICATE_CACHE_SECONDS = 15 * 60
 
 
@@ -28,7 +29,7 @@ def verify_google_identity(credentials: ProviderCredentials) -> VerifiedIdentity
         raise UnverifiedEmailError
 
     # Google verified any other address only once, and it may since have changed hands.
-    is_authoritative = claims["email"].lower().endswith("@gmail.com") or "hd" in claims
+    is_authoritative = claims["email"].lower().endswith(GMAIL_SUFFIXES) or "hd" in claims
     return VerifiedIdentity(
         subject=claims["sub"], verified_email=claims["email"] if is_authoritative else ""
     )

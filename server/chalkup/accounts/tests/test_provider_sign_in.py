@@ -80,6 +80,12 @@ def test_google_does_not_link_an_address_that_it_does_not_host(google):
     assert get_profile_id(google.create_credentials(email="sam@example.com")) != str(profile.id)
 
 
+def test_google_links_a_googlemail_address(google):
+    profile = ProfileFactory(email="sam@googlemail.com")
+
+    assert get_profile_id(google.create_credentials(email="sam@googlemail.com")) == str(profile.id)
+
+
 def test_google_links_a_workspace_address(google):
     profile = ProfileFactory(email="sam@example.com")
     credentials = google.create_credentials(email="sam@example.com", hd="example.com")

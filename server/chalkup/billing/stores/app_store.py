@@ -70,13 +70,16 @@ def _parse_item(item: dict[str, Any]) -> StorePurchase | None:
     if plan is None or transaction["bundleId"] != settings.APPLE_BUNDLE_ID:
         return None
 
+    renewal = _decode_payload(item["signedRenewalInfo"])
+    # During a grace period, the transaction's own expiry has already passed.
+    expires_at_ms = max(transaction["expiresDate"], renewal.get("gracePeriodExpiresDate", 0))
     return StorePurchase(
         external_id=transaction["originalTransactionId"],
         buyer_id=parse_buyer_id(transaction.get("appAccountToken")),
         plan=plan,
         is_active=item["status"] in (ACTIVE_STATUS, GRACE_PERIOD_STATUS),
-        will_renew=_decode_payload(item["signedRenewalInfo"])["autoRenewStatus"] == AUTO_RENEW_ON,
-        expires_at=datetime.fromtimestamp(transaction["expiresDate"] / 1000, UTC),
+        will_renew=renewal["autoRenewStatus"] == AUTO_RENEW_ON,
+        expires_at=datetime.fromtimestamp(expires_at_ms / 1000, UTC),
     )
 
 

@@ -3,6 +3,7 @@ from functools import partial
 from unittest.mock import patch
 
 import pytest
+from django.utils import timezone
 
 from chalkup.workflows.account_deletion import delete_account
 from testing.clients import get_error
@@ -199,3 +200,24 @@ def test_google_play_pending_upgrade_keeps_the_current_plan(google_play, buyer, 
     )
 
     assert submit_purchase(upgrade).json()["plan"] == "player"
+
+
+def test_app_store_grace_period_postpones_the_expiry(app_store, buyer, submit_purchase):
+    grace_end_seconds = int((timezone.now() + timedelta(days=15)).timestamp())
+    purchase = app_store.sell(
+        buyer, status=4, period=timedelta(days=-1), gracePeriodExpiresDate=grace_end_seconds * 1000
+    )
+
+    submit_purchase(purchase)
+
+    assert buyer.subscriptions.get().expires_at.timestamp() == grace_end_seconds
+
+
+def test_google_play_plan_change_may_carry_a_deleted_buyers_id(google_play, buyer, submit_purchase):
+    purchase = google_play.sell(buyer, token="old")
+    delete_account(profile=buyer)
+    claimant = ProfileFactory(plan="free")
+    submit_purchase(purchase, claimant)
+    upgrade = google_play.sell(buyer, "chalkup_club", token="new", linkedPurchaseToken="old")
+
+    assert submit_purchase(upgrade, claimant).json()["plan"] == "club"

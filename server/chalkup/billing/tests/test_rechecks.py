@@ -141,3 +141,15 @@ def test_failed_acknowledgement_is_repeated(google_play, buyer, submit_purchase,
     run_checks_after(minutes=30)
 
     assert google_play.is_acknowledged(purchase)
+
+
+def test_app_store_subscription_ends_when_the_response_lists_only_another(
+    app_store, buyer, submit_purchase, run_checks_after, get_plan
+):
+    submit_purchase(app_store.sell(buyer, "chalkup_club", token="1001"))
+    app_store.sell(buyer, token="2002", period=timedelta(days=90))
+    app_store.items["production", "1001"] = app_store.items["production", "2002"]
+
+    run_checks_after(days=31)
+
+    assert get_plan() == "player"

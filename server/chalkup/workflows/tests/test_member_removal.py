@@ -13,7 +13,7 @@ from testing.api import (
     post_action,
     post_join,
 )
-from testing.clients import get_error
+from testing.clients import create_client, get_error
 from testing.factories import ProfileFactory, create_test_group
 from testing.matches import start_match
 
@@ -22,6 +22,27 @@ def test_admin_removes_a_member(group, admin, player_a):
     delete_member(group, admin, player_a)
 
     assert get_member(group, player_a) is None
+
+
+def remove_and_change_code(group, caller, member):
+    path = f"/groups/{group.id}/members/{member.id}?change_join_code=true"
+    return create_client(caller).delete(path)
+
+
+def test_removal_can_replace_the_join_code(group, admin, player_a):
+    remove_and_change_code(group, admin, player_a)
+
+    assert get_error(post_join(player_a, group.join_code)) == (404, "code_not_found")
+
+
+def test_refused_removal_keeps_the_join_code(group, admin, second_admin):
+    remove_and_change_code(group, second_admin, admin)
+
+    assert post_join(ProfileFactory(), group.join_code).status_code == 200
+
+
+def test_leaving_member_cannot_replace_the_join_code(group, player_a):
+    assert get_error(remove_and_change_code(group, player_a, player_a)) == (403, "admin_required")
 
 
 def test_member_leaves(group, player_a):

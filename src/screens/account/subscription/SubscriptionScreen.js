@@ -30,11 +30,12 @@ export function SubscriptionScreen({ route }) {
     refetchProfile();
   }, [refetchProfile]);
 
-  const emptyQuery = [plansQuery, profileQuery].find((query) => !query.data);
-  if (emptyQuery) {
+  const emptyQueries = [plansQuery, profileQuery].filter((query) => !query.data);
+  if (emptyQueries.length > 0) {
+    const refetch = () => emptyQueries.forEach((query) => query.refetch());
     return (
       <Screen title={TITLE}>
-        <QueryBoundary query={emptyQuery} skeletonHeights={SKELETON_HEIGHTS} />
+        <QueryBoundary query={{ ...emptyQueries[0], refetch }} skeletonHeights={SKELETON_HEIGHTS} />
       </Screen>
     );
   }

@@ -3,7 +3,7 @@ import { Linking } from 'react-native';
 
 import { buildBilling, buildEntitlement, buildPlanRefusal, PLANS } from '../../../../test/billing';
 import { buildProfile } from '../../../../test/fixtures';
-import { advanceTime, buildError, emitFrame, renderApp, server } from '../../../../test/renderApp';
+import { buildError, emitFrame, pressButton, renderApp, server } from '../../../../test/renderApp';
 
 jest.mock('../../../config/environment', () => ({
   ...jest.requireActual('../../../config/environment'),
@@ -23,11 +23,6 @@ function grantPlanOnPurchase(plan) {
     server.onGet('/profile').reply(200, buildProfile({ plan }));
     return [200, buildProfile({ plan })];
   });
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
-  await advanceTime(10);
 }
 
 const listPurchaseBodies = () => server.history.post.map(({ data }) => JSON.parse(data));
@@ -117,6 +112,31 @@ test('a paid purchase that the server cannot verify points to Restore', async ()
   expect(screen.getByText('We couldn’t confirm your purchase yet')).toBeOnTheScreen();
 });
 
+test('nothing is bought while the store account’s subscription is another profile’s', async () => {
+  const error = buildError('purchase_owned_by_other_profile', 'It belongs to another account.');
+  server.onPost('/billing/purchases').reply(409, error);
+  const purchase = jest.fn();
+  await renderScreen({ purchase, currentEntitlement: async () => buildEntitlement('club') });
+
+  await pressButton('Subscribe to Player');
+
+  expect(screen.getByText('It belongs to another account.')).toBeOnTheScreen();
+  expect(purchase).not.toHaveBeenCalled();
+});
+
+test('subscribing again after an unverified purchase grants it without a second one', async () => {
+  server.onPost('/billing/purchases').reply(503, buildError('service_unavailable', 'Try again.'));
+  await renderScreen({
+    purchase: () => Promise.reject(new Error('Already owned')),
+    currentEntitlement: async () => buildEntitlement('player'),
+  });
+  grantPlanOnPurchase('player');
+
+  await pressButton('Subscribe to Player');
+
+  expect(screen.getByText('You’re on the Player plan')).toBeOnTheScreen();
+});
+
 test('a downgrade that the store defers is shown as booked', async () => {
   grantPlanOnPurchase('club');
   await renderScreen({ profile: buildProfile({ plan: 'club' }) });
@@ -161,6 +181,18 @@ test('Retry loads the prices after a failure', async () => {
   await pressButton('Retry');
 
   expect(screen.getByRole('button', { name: 'Subscribe to Player' })).toBeEnabled();
+});
+
+test('one Retry loads both the plans and the profile', async () => {
+  server.onGet('/billing/plans').reply(400);
+  server.onGet('/profile').reply(400);
+  await renderApp({ path: 'subscription' });
+  server.onGet('/billing/plans').reply(200, PLANS);
+  server.onGet('/profile').reply(200, FREE_PROFILE);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByLabelText('Your plan is Free')).toBeOnTheScreen();
 });
 
 test('a cancelled subscription shows its last day', async () => {
@@ -229,6 +261,7 @@ describe('after Join group is refused', () => {
 
   test('a purchase returns to the form without its error', async () => {
     grantPlanOnPurchase('player');
+    await screen.findByText('£2.99');
 
     await pressButton('Subscribe to Player');
     await emitFrame('/ws/profile', 'profile_changed', {});

@@ -61,7 +61,7 @@ export function RemoveMemberDialog({ group, member, onClose }) {
       confirmLabel="Remove"
       isDestructive
       mutation={useRemoveMember(group.id, member.profile_id)}
-      variables={{ shouldChangeCode }}
+      variables={{ change_join_code: shouldChangeCode }}
       onClose={onClose}
     >
       <ChoiceRow
