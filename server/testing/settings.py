@@ -5,10 +5,7 @@ from urllib.parse import urlsplit
 
 REDIS_DATABASE_COUNT = 16
 
-# xdist workers inherit the environment, so the original URL is kept under another name.
-redis_url = urlsplit(
-    os.environ.setdefault("BASE_REDIS_URL", os.environ.get("REDIS_URL", "redis://localhost:6379/0"))
-)
+redis_url = urlsplit(os.environ.get("REDIS_URL", "redis://localhost:6379/0"))
 redis_database_index = (int(redis_url.path.strip("/") or 0) + 1) % REDIS_DATABASE_COUNT
 os.environ["REDIS_URL"] = redis_url._replace(path=f"/{redis_database_index}").geturl()
 # A test holds one transaction open for as long as it runs.

@@ -1,19 +1,18 @@
-from collections.abc import Callable
 from http import HTTPStatus
-from typing import Any
 from uuid import UUID
 
-from django.urls import URLPattern, path
+from django.urls import path
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from chalkup.api.action_routes import ActionResource
 from chalkup.api.base import ApiView
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
 from chalkup.matches.access import get_match_for_member
-from chalkup.matches.models import DISPUTE_REASON_MAX_LENGTH, Match
+from chalkup.matches.models import DISPUTE_REASON_MAX_LENGTH
 from chalkup.matches.serializers import MatchSerializer, serialize_match
 from chalkup.matches.services.disputes import dispute_match
 from chalkup.matches.services.requests import (
@@ -66,34 +65,21 @@ class MatchView(ApiView):
         return Response(serialize_match(match))
 
 
-def build_action_route(
-    action: str,
-    service: Callable[..., Match],
-    body_serializer: type[Serializer] | None = None,
-) -> URLPattern:
-    """Return the route `POST /matches/:id/<action>`, which calls `service` with its body."""
-
-    class MatchActionView(ApiView):
-        @extend_schema(
-            operation_id=service.__name__, request=body_serializer, responses=MatchSerializer
-        )
-        def post(self, request: Request, match_id: UUID) -> Response:
-            body: dict[str, Any] = self.validate_body(body_serializer) if body_serializer else {}
-            match = service(match_id=match_id, profile=self.profile, **body)
-            return Response(serialize_match(match))
-
-    return path(f"matches/<uuid:match_id>/{action}", MatchActionView.as_view())
-
+MATCH_RESOURCE = ActionResource(
+    path_prefix="matches/<uuid:match_id>",
+    response_serializer=MatchSerializer,
+    serialize=lambda match, profile: serialize_match(match),
+)
 
 urlpatterns = [
     path("matches", MatchListView.as_view()),
     path("matches/<uuid:match_id>", MatchView.as_view()),
-    build_action_route("accept", accept_match),
-    build_action_route("decline", decline_match),
-    build_action_route("abandon", abandon_match),
-    build_action_route("confirm", confirm_match, ConfirmMatchSerializer),
-    build_action_route("admin-confirm", admin_confirm_match, ConfirmMatchSerializer),
-    build_action_route("dispute", dispute_match, DisputeMatchSerializer),
-    build_action_route("reopen", reopen_match),
-    build_action_route("void", void_match),
+    MATCH_RESOURCE.build_route("accept", accept_match),
+    MATCH_RESOURCE.build_route("decline", decline_match),
+    MATCH_RESOURCE.build_route("abandon", abandon_match),
+    MATCH_RESOURCE.build_route("confirm", confirm_match, ConfirmMatchSerializer),
+    MATCH_RESOURCE.build_route("admin-confirm", admin_confirm_match, ConfirmMatchSerializer),
+    MATCH_RESOURCE.build_route("dispute", dispute_match, DisputeMatchSerializer),
+    MATCH_RESOURCE.build_route("reopen", reopen_match),
+    MATCH_RESOURCE.build_route("void", void_match),
 ]

@@ -1,14 +1,13 @@
-from collections.abc import Callable
 from http import HTTPStatus
-from typing import Any
 from uuid import UUID
 
-from django.urls import URLPattern, path
+from django.urls import path
 from drf_spectacular.utils import extend_schema
 from rest_framework import serializers
 from rest_framework.request import Request
 from rest_framework.response import Response
 
+from chalkup.api.action_routes import ActionResource
 from chalkup.api.base import ApiView
 from chalkup.api.tournaments.presenters import describe_tournament
 from chalkup.api.tournaments.serializers import (
@@ -24,7 +23,6 @@ from chalkup.tournaments.models import (
     TOURNAMENT_NAME_MAX_LENGTH,
     TOURNAMENT_NAME_MIN_LENGTH,
     Seeding,
-    Tournament,
 )
 from chalkup.tournaments.selectors import get_preview
 from chalkup.tournaments.services.invitations import (
@@ -111,33 +109,20 @@ class TournamentPreviewView(ApiView):
         return Response(TournamentPreviewSerializer(preview).data)
 
 
-def build_action_route(
-    action: str,
-    service: Callable[..., Tournament],
-    body_serializer: type[Serializer] | None = None,
-) -> URLPattern:
-    """Return the route `POST /tournaments/:id/<action>`, which calls `service` with its body."""
-
-    class TournamentActionView(ApiView):
-        @extend_schema(
-            operation_id=service.__name__, request=body_serializer, responses=TournamentSerializer
-        )
-        def post(self, request: Request, tournament_id: UUID) -> Response:
-            body: dict[str, Any] = self.validate_body(body_serializer) if body_serializer else {}
-            tournament = service(tournament_id=tournament_id, profile=self.profile, **body)
-            return Response(describe_tournament(tournament, self.profile))
-
-    return path(f"tournaments/<uuid:tournament_id>/{action}", TournamentActionView.as_view())
-
+TOURNAMENT_RESOURCE = ActionResource(
+    path_prefix="tournaments/<uuid:tournament_id>",
+    response_serializer=TournamentSerializer,
+    serialize=describe_tournament,
+)
 
 urlpatterns = [
     path("tournaments", TournamentListView.as_view()),
     path("tournaments/preview", TournamentPreviewView.as_view()),
     path("tournaments/<uuid:tournament_id>", TournamentView.as_view()),
-    build_action_route("accept", accept_invitation),
-    build_action_route("decline", decline_invitation),
-    build_action_route("invitations", invite_members, InviteMembersSerializer),
-    build_action_route("start", start_tournament),
-    build_action_route("cancel", cancel_tournament),
-    build_action_route("withdrawals", withdraw_entrant, WithdrawEntrantSerializer),
+    TOURNAMENT_RESOURCE.build_route("accept", accept_invitation),
+    TOURNAMENT_RESOURCE.build_route("decline", decline_invitation),
+    TOURNAMENT_RESOURCE.build_route("invitations", invite_members, InviteMembersSerializer),
+    TOURNAMENT_RESOURCE.build_route("start", start_tournament),
+    TOURNAMENT_RESOURCE.build_route("cancel", cancel_tournament),
+    TOURNAMENT_RESOURCE.build_route("withdrawals", withdraw_entrant, WithdrawEntrantSerializer),
 ]
