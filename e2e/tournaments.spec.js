@@ -155,7 +155,8 @@ test('a corrected result sends the other player through', async ({ openPhone }) 
   await getButton(phone, 'Reopen match').tap();
   await scoreRack(phone, priya);
   await getButton(phone, 'Confirm for both players').tap();
-  await getButton(phone, 'Back to the tournament').tap();
+  await getButton(phone, 'Back to organiser tools').tap();
+  await getButton(phone, 'Back').tap();
 
   await expect(getFixture(phone, 'Final: Winner of SF1 v Priya Shah')).toBeVisible();
 });

@@ -3,6 +3,11 @@ export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+/** Joins the details that are present, for example into "Race to 5 · 2 lives left". */
+export function joinDetails(...details) {
+  return details.filter(Boolean).join(' · ');
+}
+
 export function getInitials(name) {
   const words = name.trim().split(/\s+/).slice(0, 2);
   return words.map((word) => Array.from(word)[0]?.toUpperCase()).join('');

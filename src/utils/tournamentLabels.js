@@ -1,11 +1,9 @@
 import { describePairing, getFixtureResult } from './fixtures';
-import { formatCount } from './text';
+import { formatCount, joinDetails } from './text';
 import { FORMATS } from '../config/formats';
 import { TOURNAMENT_TYPES } from '../config/tournaments';
 
 const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
-
-export const joinDetails = (...details) => details.filter(Boolean).join(' · ');
 
 export function formatOrdinal(number) {
   const isTeen = Math.floor(number / 10) % 10 === 1;

@@ -3,7 +3,8 @@ import { View } from 'react-native';
 
 import { useTitles } from '../../hooks/queries/tournaments';
 import { formatTimeAgo } from '../../utils/dates';
-import { describeSetup, joinDetails } from '../../utils/tournamentLabels';
+import { joinDetails } from '../../utils/text';
+import { describeSetup } from '../../utils/tournamentLabels';
 import { Button } from '../ui/Button';
 import { CardRow } from '../ui/Card';
 import { Icon } from '../ui/Icon';

@@ -6,13 +6,12 @@ import { ProgressBar } from './ProgressBar';
 import { TypeDiagram } from './TypeDiagram';
 import { spacing } from '../../styles/tokens';
 import { formatTimeAgo } from '../../utils/dates';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 import {
   describeAnswers,
   describeProgress,
   describeSetup,
   formatOrdinal,
-  joinDetails,
 } from '../../utils/tournamentLabels';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';

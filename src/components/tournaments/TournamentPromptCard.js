@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { NextStepAction } from './NextStepAction';
-import { describeNextStep, joinDetails } from '../../utils/tournamentLabels';
+import { joinDetails } from '../../utils/text';
+import { describeNextStep } from '../../utils/tournamentLabels';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';

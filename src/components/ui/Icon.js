@@ -43,6 +43,7 @@ const GLYPH_BY_NAME = {
   members: 'account-group-outline',
   more: 'dots-horizontal',
   notifications: 'bell-outline',
+  organiser: 'clipboard-list-outline',
   offline: 'wifi-off',
   play: 'play',
   radioOff: 'radiobox-blank',

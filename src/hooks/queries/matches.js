@@ -4,6 +4,7 @@ import { getGroupKey, GROUP_LIST_KEY } from './groups';
 import { CURSOR_PAGINATION } from './pagination';
 import { PERSISTED_QUERY } from './queryClient';
 import { invalidateStats } from './stats';
+import { invalidateTournament } from './tournaments';
 import {
   getMatch,
   listLiveMatches,
@@ -78,6 +79,8 @@ function useMatchMutation(mutationFn, options) {
       applyMatchSnapshot(match);
       invalidateMatchLists(queryClient, match.group_id);
       invalidateStats(queryClient, match.group_id);
+      // The bracket's own frame does not arrive while the socket is down.
+      if (match.tournament_id) invalidateTournament(queryClient, match);
     },
     // A refusal usually means that this phone's copy of the match is behind.
     onError() {

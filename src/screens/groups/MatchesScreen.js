@@ -2,9 +2,9 @@ import { useQueryClient } from '@tanstack/react-query';
 
 import { GroupHero } from './GroupHero';
 import { LiveMatchCard } from '../../components/matches/LiveMatchCard';
-import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
 import { MatchRow } from '../../components/matches/MatchRow';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
+import { OwnPromptSection } from '../../components/prompts/PromptSections';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
@@ -13,7 +13,6 @@ import { ScreenList } from '../../components/ui/ScreenList';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useLiveMatches, useRecentMatches } from '../../hooks/queries/matches';
 import { useCurrentGroup } from '../../hooks/useCurrentGroup';
-import { useMatchPrompts } from '../../hooks/useMatchPrompts';
 
 export function MatchesScreen({ navigation }) {
   const queryClient = useQueryClient();
@@ -21,17 +20,11 @@ export function MatchesScreen({ navigation }) {
   const liveMatches = useLiveMatches(group.id).data ?? [];
   const recentQuery = useRecentMatches(group.id);
   const recentMatches = recentQuery.data ?? [];
-  const requests = useMatchPrompts().filter(
-    ({ match, action }) => match.group_id === group.id && action === 'answer',
-  );
 
   const header = (
     <>
       <GroupHero group={group} liveCount={liveMatches.length} />
-      {requests.length > 0 && <SectionTitle>Needs you</SectionTitle>}
-      {requests.map((prompt) => (
-        <MatchPromptCard key={prompt.match.id} prompt={prompt} />
-      ))}
+      <OwnPromptSection groupId={group.id} />
       {liveMatches.length > 0 && <SectionTitle>Live now</SectionTitle>}
       {liveMatches.map((match) => (
         <LiveMatchCard key={match.id} match={match} />

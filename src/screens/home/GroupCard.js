@@ -6,7 +6,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { RowText } from '../../components/ui/RowText';
-import { formatCount } from '../../utils/text';
+import { formatCount, joinDetails } from '../../utils/text';
 
 export function GroupCard({ group }) {
   const navigation = useNavigation();
@@ -24,7 +24,7 @@ export function GroupCard({ group }) {
     >
       <Row>
         <Monogram id={group.id} name={group.name} size={44} />
-        <RowText title={group.name} subtitle={details.join(' · ')} />
+        <RowText title={group.name} subtitle={joinDetails(...details)} />
         <Row gap="xs">
           <CountBadge count={group.unread_count} />
           <Icon name="chevronRight" color="secondaryText" />

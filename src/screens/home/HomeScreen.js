@@ -1,15 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
-import { CollapsibleList } from './CollapsibleList';
 import { GroupCard } from './GroupCard';
 import { LiveMatchHero } from './LiveMatchHero';
 import { ProfileButton } from './ProfileButton';
-import { OwnPromptSection, WaitingPromptSection } from './PromptSections';
 import { WelcomeCard } from './WelcomeCard';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
+import { OwnPromptSection, WaitingPromptSection } from '../../components/prompts/PromptSections';
 import { AppText } from '../../components/ui/AppText';
 import { Button, ButtonRow } from '../../components/ui/Button';
+import { CollapsibleList } from '../../components/ui/CollapsibleList';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';

@@ -8,12 +8,12 @@ import { FORMATS } from '../../config/formats';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
 import { useProfileId } from '../../stores/authStore';
 import { describeOwnScore } from '../../utils/matchLabels';
+import { joinDetails } from '../../utils/text';
 
 export function LiveMatchHero({ match: listedMatch, groupName }) {
   const navigation = useNavigation();
   const profileId = useProfileId();
   const match = useDisplayedMatch(listedMatch);
-  const labelParts = [match.tournament_name || groupName, FORMATS[match.format].label];
 
   return (
     <HeroCard>
@@ -21,7 +21,7 @@ export function LiveMatchHero({ match: listedMatch, groupName }) {
         <LiveChip />
       </Row>
       <HeroText
-        label={labelParts.filter(Boolean).join(' · ')}
+        label={joinDetails(match.tournament_name || groupName, FORMATS[match.format].label)}
         title={describeOwnScore(match, profileId)}
       />
       <Button

@@ -2,8 +2,8 @@ import { View } from 'react-native';
 
 import { EntrantRow } from '../../components/tournaments/EntrantRow';
 import { Icon } from '../../components/ui/Icon';
-import { formatCount } from '../../utils/text';
-import { describeRank, joinDetails } from '../../utils/tournamentLabels';
+import { formatCount, joinDetails } from '../../utils/text';
+import { describeRank } from '../../utils/tournamentLabels';
 
 const PODIUM_BY_RANK = {
   1: { name: 'trophy', color: 'highlight' },

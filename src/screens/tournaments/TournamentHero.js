@@ -6,13 +6,8 @@ import { Button } from '../../components/ui/Button';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
 import { useTournamentAction } from '../../hooks/queries/tournaments';
 import { useFixtureMatchStates } from '../../hooks/useFixtureMatch';
-import { formatCount } from '../../utils/text';
-import {
-  describeNextStep,
-  describeProgress,
-  describeSetup,
-  joinDetails,
-} from '../../utils/tournamentLabels';
+import { formatCount, joinDetails } from '../../utils/text';
+import { describeNextStep, describeProgress, describeSetup } from '../../utils/tournamentLabels';
 
 const hasOwnDecline = ({ state, viewer }) =>
   state === 'inviting' && viewer?.invitation_state === 'declined' && !viewer.is_closed;

@@ -50,7 +50,7 @@ export function TournamentMenu({ tournament, isAdmin }) {
       )}
       {isAdmin && (state === 'running' || state === 'finished') && (
         <IconButton
-          icon="admin"
+          icon="organiser"
           label="Organiser tools"
           onPress={() => navigation.navigate('Organiser', { tournamentId: id })}
         />

@@ -255,6 +255,17 @@ describe('the organiser tools', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
+  test('fetch the bracket after an action without waiting for a frame', async () => {
+    const match = buildMatch({ tournament_id: 'cup', player_a: MIA, player_b: LEO, state: 'void' });
+    server.onPost('/matches/match/void').reply(200, match);
+    await renderTournament(buildFinishedTournament(), '/organiser');
+
+    await pressButton('Replay: Mia Wong v Leo Park');
+    await pressButton('Void and replay');
+
+    expect(countReads()).toBe(2);
+  });
+
   test('disable a default while offline', async () => {
     await renderTournament(buildTournament(), '/organiser');
 

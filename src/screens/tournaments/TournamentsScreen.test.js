@@ -5,6 +5,7 @@ import { advanceTime, buildError, renderApp, server } from '../../../test/render
 import {
   buildFinishedTournament,
   buildLobby,
+  buildNextStep,
   buildTournament,
   MEMBERS,
 } from '../../../test/tournamentFixtures';
@@ -21,6 +22,16 @@ async function press(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advanceTime(1);
 }
+
+test('a group’s Matches tab shows only that group’s invitations', async () => {
+  const invitation = buildLobby({ next_step: buildNextStep('invited') });
+  const otherInvitation = { ...invitation, id: 'other-cup', group_id: 'other-group' };
+  server.onGet('/profile/tournament-prompts').reply(200, [invitation, otherInvitation]);
+
+  await renderApp({ path: 'groups/thursday' });
+
+  expect(screen.getAllByRole('button', { name: /^You’re invited/ })).toHaveLength(1);
+});
 
 describe('the list', () => {
   function renderList(tournaments) {

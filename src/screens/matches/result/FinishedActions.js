@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 
 import { RequestAnswerButtons } from '../../../components/matches/RequestAnswerButtons';
 import { Button, ButtonRow } from '../../../components/ui/Button';
@@ -13,6 +13,7 @@ export function FinishedActions({ match }) {
   const navigation = useNavigation();
   const profileId = useProfileId();
   const openTournament = useOpenTournament(match);
+  const isAboveOrganiser = useNavigationState(({ routes }) => routes.at(-2)?.name === 'Organiser');
   const rematchMutation = useRequestMatch();
   const [, opponent] = getSidesFrom(match, profileId);
   const incomingRequest = useMatchPrompts().find(
@@ -24,6 +25,8 @@ export function FinishedActions({ match }) {
   const openMatch = ({ id }) => navigation.replace('Match', { matchId: id });
 
   if (!isParticipant(match, profileId) && !match.tournament_id) return null;
+  if (isAboveOrganiser)
+    return <Button label="Back to organiser tools" onPress={navigation.goBack} />;
   if (match.tournament_id)
     return <Button label="Back to the tournament" onPress={openTournament} />;
   if (incomingRequest) {

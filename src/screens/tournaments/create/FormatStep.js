@@ -4,8 +4,7 @@ import { ChoiceRow } from '../../../components/ui/ChoiceRow';
 import { Figure } from '../../../components/ui/Figure';
 import { ScreenContent } from '../../../components/ui/Screen';
 import { FORMAT_IDS, FORMATS } from '../../../config/formats';
-import { formatCount } from '../../../utils/text';
-import { joinDetails } from '../../../utils/tournamentLabels';
+import { formatCount, joinDetails } from '../../../utils/text';
 import { isEligible } from '../EntrantPicker';
 
 export function FormatStep({ header, draft, members, onChange }) {

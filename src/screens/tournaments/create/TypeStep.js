@@ -7,7 +7,7 @@ import { ScreenContent } from '../../../components/ui/Screen';
 import { TextField } from '../../../components/ui/TextField';
 import { TOURNAMENT_TYPES } from '../../../config/tournaments';
 import { createStylesHook } from '../../../hooks/useTheme';
-import { joinDetails } from '../../../utils/tournamentLabels';
+import { joinDetails } from '../../../utils/text';
 import { createNameRules } from '../../../utils/validation';
 
 const NAME_RULES = createNameRules(3, 40);

@@ -4,8 +4,8 @@ import { EntrantRow } from '../../../components/tournaments/EntrantRow';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState } from '../../../components/ui/EmptyState';
 import { ScreenList } from '../../../components/ui/ScreenList';
-import { matchesSearch } from '../../../utils/text';
-import { describeRank, joinDetails } from '../../../utils/tournamentLabels';
+import { matchesSearch, joinDetails } from '../../../utils/text';
+import { describeRank } from '../../../utils/tournamentLabels';
 import { WithdrawEntrantDialog } from '../TournamentDialogs';
 
 export function EntrantList({ tournament, searchText, ...listProps }) {

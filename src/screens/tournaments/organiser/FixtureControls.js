@@ -17,7 +17,7 @@ import { useFixtureMatch } from '../../../hooks/useFixtureMatch';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { spacing } from '../../../styles/tokens';
 import { describePairing } from '../../../utils/fixtures';
-import { joinDetails } from '../../../utils/tournamentLabels';
+import { joinDetails } from '../../../utils/text';
 
 function describeAwaitedPlayer(fixture, match) {
   if (match.state !== 'awaiting_confirm' || match.confirmed_a === match.confirmed_b) return null;

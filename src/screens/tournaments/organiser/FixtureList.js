@@ -9,8 +9,7 @@ import { useFixtureMatchStates } from '../../../hooks/useFixtureMatch';
 import { spacing } from '../../../styles/tokens';
 import { describePairing } from '../../../utils/fixtures';
 import { listOpenSections, listResultSections } from '../../../utils/organiserSections';
-import { matchesSearch } from '../../../utils/text';
-import { joinDetails } from '../../../utils/tournamentLabels';
+import { matchesSearch, joinDetails } from '../../../utils/text';
 
 function describeEmptyList({ tab, searchText, tournament }) {
   if (searchText.trim()) return { icon: 'search', title: 'No matches for that name' };

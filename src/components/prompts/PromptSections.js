@@ -1,9 +1,9 @@
-import { CollapsibleList } from './CollapsibleList';
-import { MatchPromptCard } from '../../components/matches/MatchPromptCard';
-import { TournamentPromptCard } from '../../components/tournaments/TournamentPromptCard';
-import { SectionTitle } from '../../components/ui/SectionTitle';
 import { useTournamentPrompts } from '../../hooks/queries/tournaments';
 import { useMatchPrompts } from '../../hooks/useMatchPrompts';
+import { MatchPromptCard } from '../matches/MatchPromptCard';
+import { TournamentPromptCard } from '../tournaments/TournamentPromptCard';
+import { CollapsibleList } from '../ui/CollapsibleList';
+import { SectionTitle } from '../ui/SectionTitle';
 
 const COLLAPSED_CARD_COUNT = 2;
 // The kinds of a tournament's next step that appear in neither section are open matches.
@@ -19,10 +19,14 @@ function renderTournamentCards(prompts, stepKinds) {
     .map((prompt) => <TournamentPromptCard key={prompt.id} prompt={prompt} />);
 }
 
-/** What the profile has to do. Disputes come last, because nobody is waiting at the table. */
-export function OwnPromptSection() {
-  const matchPrompts = useMatchPrompts().filter(({ action }) => action);
-  const tournamentPrompts = useTournamentPrompts().data ?? [];
+/**
+ * What the profile has to do, in `groupId` or else in every group. Disputes come last, because
+ * nobody is waiting at the table.
+ */
+export function OwnPromptSection({ groupId }) {
+  const isInScope = (item) => !groupId || item.group_id === groupId;
+  const matchPrompts = useMatchPrompts().filter(({ match, action }) => action && isInScope(match));
+  const tournamentPrompts = (useTournamentPrompts().data ?? []).filter(isInScope);
   const cards = [
     ...renderMatchCards(matchPrompts.filter(({ match }) => match.state !== 'disputed')),
     ...renderTournamentCards(tournamentPrompts, ['play', 'invited']),

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { Button } from '../../components/ui/Button';
+import { Button } from './Button';
 
 /**
  * Shows the first `collapsedCount` of the keyed elements `items`, and a button for the rest, so that
