@@ -28,7 +28,7 @@ export const darkTheme = {
 
 export const lightTheme = {
   isDark: false,
-  tintOpacity: 0.08,
+  tintOpacity: 0.07,
   colors: {
     background: '#F4F7FB',
     surface: '#FFFFFF',
