@@ -68,6 +68,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   result: { minWidth: 44, alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   withdrawn: { textDecorationLine: 'line-through' },
 });

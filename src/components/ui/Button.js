@@ -59,6 +59,8 @@ export function Button({
         variant={variant === 'primary' && !isCompact ? 'subheading' : 'bodyStrong'}
         color={foreground}
         align="center"
+        // A compact button shares its row with other text.
+        {...(isCompact && { maxFontSizeMultiplier: MAX_ROW_FONT_SCALE })}
         style={styles.label}
       >
         {label}

@@ -46,7 +46,7 @@ export function Dialog({
           <View style={styles.dialog}>
             <Column gap="sm" style={styles.header}>
               <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
-              <AppText role="heading" variant="heading" align="center">
+              <AppText role="heading" variant="heading" align="center" style={styles.title}>
                 {title}
               </AppText>
               <AppText color="secondaryText" align="center">
@@ -92,4 +92,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { alignItems: 'center' },
+  title: { alignSelf: 'stretch' },
 }));

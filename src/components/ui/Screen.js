@@ -1,7 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
@@ -51,15 +51,32 @@ export function Screen({
           </View>
         )}
         <Fill>{children}</Fill>
-        {Boolean(footer) && <View style={styles.footer}>{footer}</View>}
+        {Boolean(footer) && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.footerFrame}
+            contentContainerStyle={styles.footer}
+          >
+            {footer}
+          </ScrollView>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
 }
 
 function ScreenTitle({ children }) {
+  // A single word shrinks to fit beside the header's buttons, instead of breaking.
+  const isSingleWord = !children.includes(' ');
   return (
-    <AppText role="heading" variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+    <AppText
+      role="heading"
+      variant="heading"
+      numberOfLines={isSingleWord ? 1 : 2}
+      adjustsFontSizeToFit={isSingleWord}
+      maxFontSizeMultiplier={1.4}
+    >
       {children}
     </AppText>
   );
@@ -89,5 +106,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xl,
   },
+  // With large text on a small phone, the footer scrolls instead of hiding the content.
+  footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

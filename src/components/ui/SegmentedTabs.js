@@ -27,6 +27,7 @@ export function SegmentedTabs({ options, value, onChange }) {
                 color={isSelected ? 'primaryForeground' : 'secondaryText'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.6}
               >
                 {option.label}
               </AppText>

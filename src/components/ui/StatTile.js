@@ -18,7 +18,7 @@ export function StatTile({ label, value, color }) {
       >
         {label}
       </AppText>
-      <Figure size={26} color={color}>
+      <Figure size={26} color={color} numberOfLines={1} adjustsFontSizeToFit>
         {value}
       </Figure>
     </View>

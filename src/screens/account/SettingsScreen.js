@@ -17,6 +17,7 @@ import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { LEGAL_LINKS } from '../../config/environment';
 import { PLAN_NAMES } from '../../config/plans';
 import { useProfile, useUpdateProfile } from '../../hooks/queries/profile';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { updatePreferences, usePreferencesStore } from '../../stores/preferencesStore';
 import { formatCount } from '../../utils/text';
 
@@ -86,6 +87,7 @@ export function SettingsScreen({ navigation }) {
 }
 
 function ProfileSection({ profile, navigation }) {
+  const isNarrow = useIsNarrow();
   const updateMutation = useUpdateProfile();
   const [isNameOpen, setIsNameOpen] = useState(false);
   const rows = [
@@ -108,7 +110,7 @@ function ProfileSection({ profile, navigation }) {
     <>
       <HeroCard>
         <Row gap="lg">
-          <Monogram name={profile.display_name} tone="primary" size={64} />
+          {!isNarrow && <Monogram name={profile.display_name} tone="primary" size={64} />}
           <Fill>
             <HeroText title={profile.display_name} subtitle={profile.email} />
           </Fill>

@@ -10,7 +10,13 @@ export function JoinCode({ code, size, align }) {
       <AppText variant="label" color="secondaryText" align={align}>
         Join code
       </AppText>
-      <Figure size={size} selectable style={[styles.code, { textAlign: align }]}>
+      <Figure
+        size={size}
+        selectable
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={[styles.code, { textAlign: align }]}
+      >
         {formatJoinCode(code)}
       </Figure>
     </View>

@@ -75,7 +75,7 @@ export function LeaderboardRow({ groupId, row, index, count }) {
             {row.display_name}
           </AppText>
           {isOwnRow && (
-            <AppText variant="small" color="primary">
+            <AppText variant="small" color="primary" style={styles.ownLabel}>
               You
             </AppText>
           )}
@@ -88,7 +88,9 @@ export function LeaderboardRow({ groupId, row, index, count }) {
       <Figure size={18} color="secondaryText" style={styles.count}>
         {row.won}
       </Figure>
-      <Figure style={styles.winRate}>{formatWinRate(row)}</Figure>
+      <Figure maxFontSizeMultiplier={1.1} style={styles.winRate}>
+        {formatWinRate(row)}
+      </Figure>
     </CardRow>
   );
 }
@@ -116,7 +118,8 @@ const useStyles = createStylesHook((theme) => ({
   ownRow: { backgroundColor: getTint(theme, 'primary') },
   rank: { minWidth: 18 },
   player: { paddingLeft: spacing.xs },
-  name: { flexShrink: 1 },
+  name: { flexShrink: 1, minWidth: 0 },
+  ownLabel: { flexShrink: 0 },
   events: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   event: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   eventCount: { fontWeight: '400' },

@@ -14,6 +14,7 @@ import { StatTile } from '../../components/ui/StatTile';
 import { PROMOTION_PERCENT } from '../../config/stats';
 import { useGroup } from '../../hooks/queries/groups';
 import { usePlayerStats } from '../../hooks/queries/stats';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import {
   describeHeadToHead,
   formatStreak,
@@ -48,13 +49,14 @@ export function PlayerStatsScreen({ route }) {
 }
 
 function PlayerHero({ groupId, stats }) {
+  const isNarrow = useIsNarrow();
   const groupName = useGroup(groupId).data?.name;
   const subtitle = stats.head_to_head ? describeHeadToHead(stats.head_to_head) : groupName;
   const winRateColor = getWinPercent(stats) >= PROMOTION_PERCENT ? 'success' : 'text';
   return (
     <HeroCard>
       <Row>
-        <Monogram id={stats.profile_id} name={stats.display_name} size={56} />
+        {!isNarrow && <Monogram id={stats.profile_id} name={stats.display_name} size={56} />}
         <Fill>
           <HeroText title={stats.display_name} subtitle={subtitle} />
         </Fill>

@@ -8,6 +8,7 @@ import { Monogram } from '../../../components/ui/Monogram';
 import { RowText } from '../../../components/ui/RowText';
 import { Touchable } from '../../../components/ui/Touchable';
 import { FORMAT_IDS, FORMATS } from '../../../config/formats';
+import { useIsNarrow } from '../../../hooks/useIsNarrow';
 import { useProfileId } from '../../../stores/authStore';
 import { MIN_TOUCH_SIZE, spacing } from '../../../styles/tokens';
 
@@ -24,6 +25,7 @@ function describeFormats(allowedFormats) {
 /** Opens the member's stats. With `onManage` it also has the admin's button. */
 export function MemberRow({ group, member, index, count, onManage }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const { profile_id: profileId, display_name: name } = member;
   const isSelf = profileId === useProfileId();
   const subtitle = `${isSelf ? 'You · ' : ''}${describeFormats(member.allowed_formats)}`;
@@ -36,7 +38,7 @@ export function MemberRow({ group, member, index, count, onManage }) {
         onPress={() => navigation.navigate('PlayerStats', { groupId: group.id, profileId })}
         style={[styles.summary, !onManage && styles.fullWidthSummary]}
       >
-        <Monogram id={profileId} name={name} />
+        {!isNarrow && <Monogram id={profileId} name={name} />}
         <RowText title={name} subtitle={subtitle} />
         <RoleChip group={group} member={member} />
         {!onManage && <Icon name="chevronRight" color="secondaryText" />}
