@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ScreenContent } from './Screen';
@@ -13,10 +15,22 @@ function describeError(error) {
 
 /** The state of a query that has no data: its error with Retry, or a skeleton. */
 export function QueryPlaceholder({ query, skeletonHeights = DEFAULT_SKELETON_HEIGHTS }) {
+  const queryClient = useQueryClient();
+
+  // A screen's other queries usually failed for the same reason, and would each need a Retry.
+  function retryFailedQueries() {
+    query.refetch();
+    queryClient.refetchQueries({
+      type: 'active',
+      fetchStatus: 'idle',
+      predicate: ({ state }) => state.status === 'error',
+    });
+  }
+
   if (!query.isError) return <Skeleton heights={skeletonHeights} />;
   return (
     <EmptyState {...describeError(query.error)} tone="highlight" message={query.error.message}>
-      <Button label="Retry" icon="refresh" variant="secondary" onPress={query.refetch} />
+      <Button label="Retry" icon="refresh" variant="secondary" onPress={retryFailedQueries} />
     </EmptyState>
   );
 }

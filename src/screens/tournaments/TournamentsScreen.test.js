@@ -54,6 +54,16 @@ describe('the list', () => {
     expect(screen.getByRole('button', { name: /Won by Mia Wong/ })).toBeOnTheScreen();
   });
 
+  test('loads both its sections with one Retry', async () => {
+    server.onGet('/groups/thursday/tournaments').reply(400);
+    await renderApp({ path: 'groups/thursday/tournaments' });
+    server.onGet('/groups/thursday/tournaments').reply(200, { results: [], next: null });
+
+    await press('Retry');
+
+    expect(await screen.findByText('No tournaments yet')).toBeOnTheScreen();
+  });
+
   test('offers Create to admins only', async () => {
     server.onGet('/groups').reply(200, [buildGroup({ role: 'member' })]);
 

@@ -30,12 +30,11 @@ export function SubscriptionScreen({ route }) {
     refetchProfile();
   }, [refetchProfile]);
 
-  const emptyQueries = [plansQuery, profileQuery].filter((query) => !query.data);
-  if (emptyQueries.length > 0) {
-    const refetch = () => emptyQueries.forEach((query) => query.refetch());
+  const emptyQuery = [plansQuery, profileQuery].find((query) => !query.data);
+  if (emptyQuery) {
     return (
       <Screen title={TITLE}>
-        <QueryBoundary query={{ ...emptyQueries[0], refetch }} skeletonHeights={SKELETON_HEIGHTS} />
+        <QueryBoundary query={emptyQuery} skeletonHeights={SKELETON_HEIGHTS} />
       </Screen>
     );
   }
