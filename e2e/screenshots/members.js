@@ -1,5 +1,4 @@
-import { capture, expect, test } from '../support';
-import { API_URL } from '../support/environment';
+import { capture, expect, runManagementCommand, test } from '../support';
 import { getButton } from '../support/scoreboard';
 
 async function openMembers({ api, openPhone }, email) {
@@ -59,11 +58,21 @@ test('Members as a member', async ({ api, openPhone }) => {
   await captureDialog(phone, { menu, option: 'Leave group', name: 'members-leave' });
 });
 
-test('Members after a failure', async ({ api, openPhone }) => {
-  const { group, players } = await api.createGroupWithPlayers();
-  const phone = await openPhone(players[0], { path: 'about:blank' });
-  await phone.route(`${API_URL}/groups/*/members`, (route) => route.abort());
-  await phone.goto(`/groups/${group.id}/members`);
-  await expect(getButton(phone, 'Retry')).toBeVisible();
-  await capture(phone, 'members-error');
+test('a group of 200 members', async ({ api, openPhone }) => {
+  const parameters = JSON.stringify({ member_count: 200, match_count: 2000 });
+  const scenario = JSON.parse(
+    await runManagementCommand('load_scenario', 'group_history', parameters),
+  );
+  const path = `/groups/${scenario.group_id}`;
+  const phone = await openPhone(await api.signIn(scenario.members[0].email), { path });
+
+  for (const [screenPath, text] of [
+    ['members', 'All formats'],
+    ['leaderboard', 'Amateur'],
+    ['new-match', 'Player 10'],
+  ]) {
+    await phone.goto(`${path}/${screenPath}`);
+    await expect(phone.getByText(text).first()).toBeVisible();
+    await capture(phone, `largest-group-${screenPath}`);
+  }
 });

@@ -28,7 +28,7 @@ test('current plan', async ({ api, openPhone }) => {
   await capture(freePhone, 'subscription-free');
   await goOffline(freePhone);
   await expect(freePhone.getByText('Subscribing needs a connection.')).toBeVisible();
-  await capture(freePhone, 'subscription-offline');
+  await capture(freePhone, 'subscription-free-offline');
 
   const clubPhone = await openPhone(await api.createPlayer({ plan: 'club' }), {
     path: '/subscription',
