@@ -13,6 +13,9 @@ import {
   startTournament,
 } from './support/tournaments';
 
+// Every tap waits for the animations before it, and these tests make over a hundred.
+test.use({ reducedMotion: 'reduce' });
+
 const getPath = (tournament) => `/tournaments/${tournament.id}`;
 const selectTab = (phone, name) => phone.getByRole('tab', { name }).tap();
 

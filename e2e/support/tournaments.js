@@ -37,10 +37,7 @@ export async function createClub(playerCount) {
     (_, index) =>
       `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`,
   );
-  const players = [];
-  for (const name of names) {
-    players.push(await api.createPlayer({ name, plan: 'club' }));
-  }
+  const players = await Promise.all(names.map((name) => api.createPlayer({ name, plan: 'club' })));
   const [owner, ...members] = players;
   return { group: await api.createGroup(owner, { members }), owner, players };
 }
@@ -65,10 +62,8 @@ export function inviteToTournament({ group, owner, players }, options) {
   });
 }
 
-export async function acceptInvitations(players, tournament) {
-  for (const player of players) {
-    await postTournamentAction(player, tournament, 'accept');
-  }
+export function acceptInvitations(players, tournament) {
+  return Promise.all(players.map((player) => postTournamentAction(player, tournament, 'accept')));
 }
 
 export async function startTournament(club, options) {

@@ -31,6 +31,8 @@ export function GroupTable({ tournament, table, isInitiallyExpanded }) {
   const fixtures = tournament.fixtures.filter((fixture) => fixture.group_label === table.label);
   const hasLiveMatch = useFixtureMatchStates(fixtures).includes('live');
   const decidedCount = fixtures.filter((fixture) => fixture.decision !== null).length;
+  // Until the first result, the order is only the seeding.
+  const isRanked = table.is_final || table.rows.some((row) => row.played > 0);
   const summary = `Matches · ${decidedCount} of ${fixtures.length} played`;
 
   return (
@@ -62,6 +64,7 @@ export function GroupTable({ tournament, table, isInitiallyExpanded }) {
           row={row}
           rank={index + 1}
           isFinal={table.is_final}
+          isRanked={isRanked}
           isFirstBelowLine={!row.is_qualifying && table.rows[index - 1]?.is_qualifying}
         />
       ))}
@@ -96,18 +99,19 @@ export function GroupTable({ tournament, table, isInitiallyExpanded }) {
   );
 }
 
-function StandingRow({ tournament, row, rank, isFinal, isFirstBelowLine }) {
+function StandingRow({ tournament, row, rank, isFinal, isRanked, isFirstBelowLine }) {
   const styles = useStyles();
   const isViewer = row.profile_id === useProfileId();
   const entrant = tournament.entrants.find((item) => item.profile_id === row.profile_id);
   const name = isViewer ? 'You' : row.display_name;
-  const nameColor = row.is_qualifying ? 'text' : 'secondaryText';
+  const isQualifying = isRanked && row.is_qualifying;
+  const nameColor = isQualifying || !isRanked ? 'text' : 'secondaryText';
   const difference = formatDifference(row.rack_difference);
   const label = [
     `${rank}. ${name}`,
     formatCount(row.points, 'point'),
     `played ${row.played}, won ${row.won}, rack difference ${difference}`,
-    row.is_qualifying && (isFinal ? 'qualified' : 'in a qualifying place'),
+    isQualifying && (isFinal ? 'qualified' : 'in a qualifying place'),
     row.is_withdrawn && 'withdrawn',
   ];
 
@@ -119,12 +123,12 @@ function StandingRow({ tournament, row, rank, isFinal, isFirstBelowLine }) {
       label={label.filter(Boolean).join(', ')}
       style={[styles.row, isFirstBelowLine && styles.qualificationLine]}
     >
-      <View style={[styles.marker, row.is_qualifying && styles.qualifying]} />
+      <View style={[styles.marker, isQualifying && styles.qualifying]} />
       <Figure size={19} color="secondaryText" style={styles.rank}>
         {rank}
       </Figure>
       <AppText
-        variant={row.is_qualifying ? 'bodyStrong' : 'body'}
+        variant={isQualifying ? 'bodyStrong' : 'body'}
         color={isViewer ? 'primary' : nameColor}
         numberOfLines={1}
         style={[styles.name, row.is_withdrawn && styles.withdrawn]}

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { NextStepAction } from './NextStepAction';
-import { joinDetails } from '../../utils/text';
 import { describeNextStep } from '../../utils/tournamentLabels';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -14,20 +13,17 @@ import { Touchable } from '../ui/Touchable';
 export function TournamentPromptCard({ prompt }) {
   const navigation = useNavigation();
   const { title, subtitle } = describeNextStep(prompt);
-  const details = joinDetails(
-    prompt.name,
-    prompt.state === 'inviting' ? prompt.group_name : subtitle,
-  );
+  const details = [prompt.name, prompt.state === 'inviting' ? prompt.group_name : subtitle];
   return (
     <Card>
       <Touchable
-        label={`${title}, ${details}`}
+        label={[title, ...details].join(', ')}
         hitSlop={8}
         onPress={() => navigation.navigate('Tournament', { tournamentId: prompt.id })}
       >
         <Row>
           <IconCircle icon="tournament" tone="highlight" size={36} />
-          <RowText title={title} subtitle={details} />
+          <RowText title={title} subtitle={details.join('\n')} numberOfLines={3} />
           <Icon name="chevronRight" color="secondaryText" />
         </Row>
       </Touchable>

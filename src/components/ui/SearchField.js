@@ -2,6 +2,7 @@ import { TextInput } from 'react-native';
 
 import { Icon } from './Icon';
 import { Row } from './Layout';
+import { Touchable } from './Touchable';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
 
@@ -19,13 +20,17 @@ export function SearchField({ label, value, onChange }) {
         onChangeText={onChange}
         autoCapitalize="none"
         autoCorrect={false}
-        clearButtonMode="while-editing"
         enterKeyHint="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.secondaryText}
         maxFontSizeMultiplier={2}
         style={styles.input}
       />
+      {value !== '' && (
+        <Touchable label="Clear search" onPress={() => onChange('')} style={styles.clearButton}>
+          <Icon name="close" color="secondaryText" />
+        </Touchable>
+      )}
     </Row>
   );
 }
@@ -39,4 +44,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, color: colors.text, fontSize: 16 },
+  clearButton: {
+    width: MIN_TOUCH_SIZE,
+    height: MIN_TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginRight: -spacing.md,
+  },
 }));

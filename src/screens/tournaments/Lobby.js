@@ -16,9 +16,10 @@ import { Touchable } from '../../components/ui/Touchable';
 import { FORMATS } from '../../config/formats';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 
+// In list order, so that the players whom the draw waits for come first.
 const CHIP_BY_INVITATION_STATE = {
-  accepted: { label: 'Accepted', tone: 'success' },
   pending: { label: 'Invited', tone: 'highlight' },
+  accepted: { label: 'Accepted', tone: 'success' },
   declined: { label: 'Declined' },
 };
 const INVITATION_STATE_ORDER = Object.keys(CHIP_BY_INVITATION_STATE);

@@ -7,6 +7,12 @@ import { Screen } from '../../components/ui/Screen';
 import { useGroup } from '../../hooks/queries/groups';
 import { useTournament } from '../../hooks/queries/tournaments';
 
+/** A new key reopens the board: at the viewer's next fixture, or at the stage that has begun. */
+function getBoardKey({ id, state, next_step: nextStep, group_tables: tables }) {
+  const isGroupStageOver = tables.every((table) => table.is_final);
+  return [id, state, isGroupStageOver, nextStep?.fixture?.id].join(':');
+}
+
 export function TournamentScreen({ route }) {
   const tournamentQuery = useTournament(route.params.tournamentId);
   const tournament = tournamentQuery.data;
@@ -23,10 +29,9 @@ export function TournamentScreen({ route }) {
       }
     >
       <QueryBoundary query={tournamentQuery} skeletonHeights={[150, 46, 66, 66, 66]}>
-        {({ id, state, started_at: startedAt, next_step: nextStep }) =>
+        {({ started_at: startedAt }) =>
           startedAt ? (
-            // The key reopens the board at the viewer's next fixture when that changes.
-            <TournamentBoard key={`${id}:${state}:${nextStep?.fixture?.id}`} {...contentProps} />
+            <TournamentBoard key={getBoardKey(tournament)} {...contentProps} />
           ) : (
             <Lobby {...contentProps} />
           )

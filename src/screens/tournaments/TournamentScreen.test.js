@@ -129,6 +129,27 @@ describe('a group table', () => {
     expect(screen.getByLabelText(/^1\. Mia Wong, 4 points.*qualifying place$/)).toBeOnTheScreen();
   });
 
+  test('shows nobody as qualifying before the first result', async () => {
+    const unplayedTable = { ...tables[0], rows: [{ ...rows[0], played: 0 }] };
+
+    await renderTournament({ ...tournament, group_tables: [unplayedTable] });
+
+    expect(getButton(/^1\. Mia Wong/)).not.toHaveAccessibleName(/qualifying/);
+  });
+
+  test('gives way to the knockout when that is drawn', async () => {
+    await renderTournament(tournament);
+    server.onGet('/tournaments/cup').reply(200, {
+      ...tournament,
+      fixtures: [{ ...fixtures[0], ...buildResult(MIA) }, buildFinal([MIA, LEO])],
+      group_tables: [{ ...tables[0], is_final: true }],
+    });
+
+    await emitFrame('/ws/profile', 'tournament_changed', { tournament_id: 'cup' });
+
+    expect(await screen.findByRole('tab', { name: 'Knockout', selected: true })).toBeOnTheScreen();
+  });
+
   test('opens a player’s stats from their row', async () => {
     await renderTournament(tournament);
 
@@ -264,6 +285,15 @@ describe('the organiser tools', () => {
     await pressButton('Void and replay');
 
     expect(countReads()).toBe(2);
+  });
+
+  test('list every fixture again when the search is cleared', async () => {
+    await renderTournament(buildTournament(), '/organiser');
+    fireEvent.changeText(screen.getByLabelText('Find a player'), 'Mia');
+
+    await pressButton('Clear search');
+
+    expect(getButton('Start: Sam Carter v Priya Shah')).toBeOnTheScreen();
   });
 
   test('disable a default while offline', async () => {

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import {
   ConfirmResultDialog,
   CorrectResultDialog,
-  NoShowDialog,
+  DeclareDefaultDialog,
   ReplayDialog,
 } from './FixtureDialogs';
 import { FixtureRow } from '../../../components/tournaments/FixtureRow';
@@ -62,7 +62,8 @@ export function FixtureControls({ fixture, onOpenDialog }) {
       </AppText>
       <FixtureRow fixture={fixture} isProminent />
       <ButtonRow>
-        {state === 'pending_start' && renderDialogButton('No-show', NoShowDialog, 'secondary')}
+        {state === 'pending_start' &&
+          renderDialogButton('No-show', DeclareDefaultDialog, 'secondary')}
         {state === 'pending_start' && (
           <StartMatchButton
             key={match.id}
@@ -71,7 +72,7 @@ export function FixtureControls({ fixture, onOpenDialog }) {
             {...getButtonProps('Start')}
           />
         )}
-        {state === 'live' && renderDialogButton('Default', NoShowDialog, 'secondary')}
+        {state === 'live' && renderDialogButton('Default', DeclareDefaultDialog, 'secondary')}
         {state === 'live' && renderLinkButton('Score')}
         {state === 'awaiting_confirm' && renderLinkButton('Review', 'secondary')}
         {state === 'awaiting_confirm' && renderDialogButton('Confirm', ConfirmResultDialog)}

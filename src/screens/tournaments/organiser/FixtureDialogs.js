@@ -13,9 +13,13 @@ import { ActionDialog } from '../../matches/ActionDialog';
 
 const RESET_NOTICE = 'Later matches that depend on it are redrawn.';
 
+function describeResult(fixture, match) {
+  const { winnerName, loserName, score } = getFixtureResult(fixture, match);
+  return `${winnerName} beat ${loserName} ${score}.`;
+}
+
 /** Confirms `match` for both players, at the revision that the admin saw. */
 export function ConfirmResultDialog({ fixture, match, onClose }) {
-  const { winnerName, loserName, score } = getFixtureResult(fixture, match);
   return (
     <ActionDialog
       match={match}
@@ -23,7 +27,7 @@ export function ConfirmResultDialog({ fixture, match, onClose }) {
       body={{ score_revision: match.score_revision }}
       icon="success"
       title="Confirm for both players?"
-      message={`${winnerName} beat ${loserName} ${score}. The result counts straight away.`}
+      message={`${describeResult(fixture, match)} The result counts straight away.`}
       confirmLabel="Confirm result"
       onClose={onClose}
     />
@@ -31,7 +35,7 @@ export function ConfirmResultDialog({ fixture, match, onClose }) {
 }
 
 /** Declares a Loss by Default and confirms it, so that the bracket moves on in one step. */
-export function NoShowDialog({ fixture, match, onClose }) {
+export function DeclareDefaultDialog({ fixture, match, onClose }) {
   const [loserId, setLoserId] = useState(null);
   const defaultMutation = useMatchAction(match.id, 'default', { meta: INLINE_ERRORS });
   const confirmMutation = useMatchAction(match.id, 'admin-confirm');
@@ -71,7 +75,7 @@ export function NoShowDialog({ fixture, match, onClose }) {
 }
 
 /** Reopens a confirmed match and shows its scoreboard. */
-export function CorrectResultDialog({ match, onClose }) {
+export function CorrectResultDialog({ fixture, match, onClose }) {
   const navigation = useNavigation();
   const reopenMutation = useMatchAction(match.id, 'reopen', { meta: INLINE_ERRORS });
 
@@ -80,7 +84,7 @@ export function CorrectResultDialog({ match, onClose }) {
       mutation={reopenMutation}
       icon="edit"
       title="Correct this result?"
-      message={`The ${match.by_default ? 'default' : 'deciding rack'} is taken back, so you can score the right ending. ${RESET_NOTICE}`}
+      message={`${describeResult(fixture, match)} The ${match.by_default ? 'default' : 'deciding rack'} is taken back, so you can score the right ending. ${RESET_NOTICE}`}
       confirmLabel="Reopen match"
       onSuccess={() => navigation.navigate('Match', { matchId: match.id })}
       onClose={onClose}
@@ -88,14 +92,14 @@ export function CorrectResultDialog({ match, onClose }) {
   );
 }
 
-export function ReplayDialog({ match, onClose }) {
+export function ReplayDialog({ fixture, match, onClose }) {
   return (
     <ActionDialog
       match={match}
       action="void"
       icon="refresh"
       title="Replay this match?"
-      message={`The result is voided and the players start again from 0–0. ${RESET_NOTICE}`}
+      message={`${describeResult(fixture, match)} That result is voided and the players start again from 0–0. ${RESET_NOTICE}`}
       confirmLabel="Void and replay"
       isDestructive
       onClose={onClose}
