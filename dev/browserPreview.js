@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { Appearance, BackHandler } from 'react-native';
+import { Animated, Appearance, BackHandler } from 'react-native';
 
 import { useAuthStore } from '../src/stores/authStore';
 
@@ -7,6 +7,10 @@ import { useAuthStore } from '../src/stores/authStore';
 export function setUpBrowserPreview() {
   // A browser has no hardware back button, and react-native-web logs an error for each listener.
   BackHandler.addEventListener = () => ({ remove() {} });
+
+  // A browser has no native animation driver, and react-native-web warns when a toast asks for it.
+  const { timing } = Animated;
+  Animated.timing = (value, config) => timing(value, { ...config, useNativeDriver: false });
 
   // A page cannot change the browser's appearance.
   Appearance.setColorScheme = () => {};

@@ -5,7 +5,6 @@ import { TournamentPromptCard } from '../tournaments/TournamentPromptCard';
 import { CollapsibleList } from '../ui/CollapsibleList';
 import { SectionTitle } from '../ui/SectionTitle';
 
-const COLLAPSED_CARD_COUNT = 2;
 // The kinds of a tournament's next step that appear in neither section are open matches.
 const WAITING_STEP_KINDS = ['wait_for_match', 'wait_for_groups', 'wait_for_start'];
 
@@ -23,7 +22,7 @@ function renderTournamentCards(prompts, stepKinds) {
  * What the profile has to do, in `groupId` or else in every group. Disputes come last, because
  * nobody is waiting at the table.
  */
-export function OwnPromptSection({ groupId }) {
+export function OwnPromptSection({ groupId, collapsedCount }) {
   const isInScope = (item) => !groupId || item.group_id === groupId;
   const matchPrompts = useMatchPrompts().filter(({ match, action }) => action && isInScope(match));
   const tournamentPrompts = (useTournamentPrompts().data ?? []).filter(isInScope);
@@ -32,7 +31,7 @@ export function OwnPromptSection({ groupId }) {
     ...renderTournamentCards(tournamentPrompts, ['play', 'invited']),
     ...renderMatchCards(matchPrompts.filter(({ match }) => match.state === 'disputed')),
   ];
-  return <PromptSection title="Needs you" cards={cards} />;
+  return <PromptSection title="Needs you" cards={cards} collapsedCount={collapsedCount} />;
 }
 
 export function WaitingPromptSection() {
@@ -45,12 +44,12 @@ export function WaitingPromptSection() {
   return <PromptSection title="Waiting on others" cards={cards} />;
 }
 
-function PromptSection({ title, cards }) {
+function PromptSection({ title, cards, collapsedCount = 2 }) {
   if (cards.length === 0) return null;
   return (
     <>
       <SectionTitle>{title}</SectionTitle>
-      <CollapsibleList name={title} items={cards} collapsedCount={COLLAPSED_CARD_COUNT} />
+      <CollapsibleList name={title} items={cards} collapsedCount={collapsedCount} />
     </>
   );
 }

@@ -24,7 +24,7 @@ export function MatchesScreen({ navigation }) {
   const header = (
     <>
       <GroupHero group={group} liveCount={liveMatches.length} />
-      <OwnPromptSection groupId={group.id} />
+      <OwnPromptSection groupId={group.id} collapsedCount={1} />
       {liveMatches.length > 0 && <SectionTitle>Live now</SectionTitle>}
       {liveMatches.map((match) => (
         <LiveMatchCard key={match.id} match={match} />
