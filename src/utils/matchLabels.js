@@ -1,12 +1,11 @@
 import { getSidesFrom } from './matchSides';
+import { joinDetails } from './text';
 import { FORMATS } from '../config/formats';
 import { SPECIAL_EVENTS } from '../config/specialEvents';
 
 /** Returns, for example, "Race to 5" or "Winter Cup · Semi-final · Race to 5". */
 export function describeMatchContext(match) {
-  return [match.tournament_name, match.fixture_label, FORMATS[match.format].label]
-    .filter(Boolean)
-    .join(' · ');
+  return joinDetails(match.tournament_name, match.fixture_label, FORMATS[match.format].label);
 }
 
 /** Returns the score as the participant `profileId` would say it. */

@@ -4,6 +4,7 @@ import { RequestAnswerButtons } from './RequestAnswerButtons';
 import { useProfileId } from '../../stores/authStore';
 import { formatTimeAgo } from '../../utils/dates';
 import { getSidesFrom } from '../../utils/matchSides';
+import { joinDetails } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -16,9 +17,7 @@ export function MatchPromptCard({ prompt: { match, group, title, action } }) {
   const navigation = useNavigation();
   const [, opponent] = getSidesFrom(match, useProfileId());
   const openMatch = () => navigation.navigate('Match', { matchId: match.id });
-  const subtitle = [group?.name, formatTimeAgo(match.ended_at ?? match.created_at)]
-    .filter(Boolean)
-    .join(' · ');
+  const subtitle = joinDetails(group?.name, formatTimeAgo(match.ended_at ?? match.created_at));
   const summary = (
     <Row>
       <Monogram id={opponent.id} name={opponent.name} />

@@ -5,6 +5,7 @@ import { SPECIAL_EVENTS } from '../../config/specialEvents';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
 import { formatTimeAgo } from '../../utils/dates';
 import { getSidesFrom } from '../../utils/matchSides';
+import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { CardRow } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -35,13 +36,11 @@ export function MatchRow({ match: listedMatch, note, index, count }) {
   const score = `${first.score}–${second.score}`;
   const chip = CHIP_BY_STATE[match.state];
   const events = listSpecialEvents(match);
-  const details = [
+  const details = joinDetails(
     match.tournament_name || FORMATS[match.format].label,
     formatTimeAgo(match.ended_at ?? match.started_at),
     note,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
   const label = [
     `${first.name} ${verb} ${second.name} ${score}`,
     details,

@@ -16,6 +16,7 @@ import {
   formatWinRate,
   getWinPercent,
 } from '../../utils/statsLabels';
+import { joinDetails } from '../../utils/text';
 
 export function FormatTotals({ formats }) {
   return (
@@ -37,9 +38,7 @@ function FormatRow({ formatStats, index, count }) {
   const isNarrow = useIsNarrow();
   const { format, division, rank, played, won } = formatStats;
   const formatLabel = FORMATS[format].label;
-  const outlook = [rank && formatOrdinal(rank), describeDivisionOutlook(formatStats)]
-    .filter(Boolean)
-    .join(' · ');
+  const outlook = joinDetails(rank && formatOrdinal(rank), describeDivisionOutlook(formatStats));
   const label = [
     formatLabel,
     DIVISIONS[division].label,

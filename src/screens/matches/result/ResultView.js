@@ -17,6 +17,7 @@ import { TournamentLink } from '../TournamentLink';
 import { ConfirmActions } from './ConfirmActions';
 import { DisputeActions } from './DisputeActions';
 import { FinishedActions } from './FinishedActions';
+import { joinDetails } from '../../../utils/text';
 
 const LAYOUT_BY_STATE = {
   awaiting_confirm: { title: 'Confirm result', Actions: ConfirmActions },
@@ -62,7 +63,7 @@ export function ResultView({ match }) {
         <SyncBanners match={match} />
         <MatchHero
           match={match}
-          label={label.filter(Boolean).join(' · ')}
+          label={joinDetails(...label)}
           title={describeOutcome(match)}
           getChip={(side) => getPlayerChip(match, side, profileId)}
         />
