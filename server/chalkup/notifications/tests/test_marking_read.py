@@ -62,3 +62,14 @@ def test_answering_an_invitation_marks_it_read(tournament, entrants, action):
     create_client(entrants[0]).post(f"/tournaments/{tournament.id}/{action}")
 
     assert get_unread_count(entrants[0]) == 0
+
+
+def test_delivery_marks_earlier_notifications_about_the_subject(
+    disputed_match, player_a, admin, django_capture_on_commit_callbacks
+):
+    with django_capture_on_commit_callbacks(execute=True):
+        post_action(disputed_match, admin, "void")
+
+    notifications = create_client(player_a).get("/notifications").json()["results"]
+
+    assert [notification["read"] for notification in notifications] == [False, True]
