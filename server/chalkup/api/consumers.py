@@ -9,6 +9,7 @@ import logging
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
+from functools import cached_property
 from typing import Any, TypeVar
 from uuid import UUID
 
@@ -16,12 +17,12 @@ from asgiref.sync import sync_to_async
 from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import OperationalError, close_old_connections
+from django.db.models import QuerySet
 from django.urls import path, re_path
 from redis.exceptions import RedisError
 
-from chalkup.accounts.models import Profile
+from chalkup.accounts.models import DeviceToken
 from chalkup.accounts.tokens import find_device_token
-from chalkup.core.errors import NotFoundError
 from chalkup.core.publishing import (
     encode_frame,
     get_access_topic,
@@ -29,7 +30,6 @@ from chalkup.core.publishing import (
     get_match_topic,
     get_profile_topic,
 )
-from chalkup.groups.selectors import list_group_ids, list_memberships
 from chalkup.matches.access import get_match_for_member
 from chalkup.matches.models import Match
 from chalkup.matches.serializers import serialize_match
@@ -62,11 +62,14 @@ async def run_query(function: Callable[[], Result]) -> Result:
 
 
 class AuthenticatedConsumer(AsyncWebsocketConsumer):
-    profile: Profile
+    device_token: DeviceToken
     topics: frozenset[str] = frozenset()
 
     def list_topics(self) -> set[str]:
-        """Return the topics to subscribe to, or raise `NotFoundError` to deny access."""
+        """Return the topics to subscribe to, or none if the token or the membership has ended.
+
+        Every heartbeat calls this, so it makes one query.
+        """
         raise NotImplementedError
 
     def build_initial_frame(self) -> str:
@@ -95,6 +98,12 @@ class AuthenticatedConsumer(AsyncWebsocketConsumer):
             await getattr(self, get_handler_name(message))(message)
 
     async def connect(self) -> None:
+        device_token = await run_query(self.find_offered_token)
+        if device_token is None:
+            await self.close(ACCESS_DENIED_CLOSE_CODE)
+            return
+
+        self.device_token = device_token
         # Subscribing before the first read means that no change falls between the two.
         if await self.update_subscriptions():
             await self.accept(BEARER_SUBPROTOCOL)
@@ -127,17 +136,14 @@ class AuthenticatedConsumer(AsyncWebsocketConsumer):
             await self.channel_layer.group_add(topic, self.channel_name)
 
     def list_permitted_topics(self) -> frozenset[str]:
+        topics = self.list_topics()
+        access_topic = get_access_topic(self.device_token.profile_id)
+        return frozenset({access_topic, *topics}) if topics else frozenset()
+
+    def find_offered_token(self) -> DeviceToken | None:
         scheme, *tokens = self.scope.get("subprotocols") or [""]
         is_bearer = scheme == BEARER_SUBPROTOCOL and len(tokens) == 1
-        device_token = find_device_token(tokens[0]) if is_bearer else None
-        if device_token is None:
-            return frozenset()
-
-        self.profile = device_token.profile
-        try:
-            return frozenset({get_access_topic(self.profile.id), *self.list_topics()})
-        except NotFoundError:
-            return frozenset()
+        return find_device_token(tokens[0]) if is_bearer else None
 
 
 class MatchConsumer(AuthenticatedConsumer):
@@ -150,17 +156,24 @@ class MatchConsumer(AuthenticatedConsumer):
         match_id: UUID = self.scope["url_route"]["kwargs"]["match_id"]
         return match_id
 
+    @cached_property
+    def revision_query(self) -> QuerySet[Match, int]:
+        """Built once, because building a queryset costs as much as running it."""
+        return Match.objects.filter(
+            id=self.match_id,
+            group__memberships__left_at=None,
+            group__memberships__profile__device_tokens=self.device_token,
+        ).values_list("revision", flat=True)
+
     def list_topics(self) -> set[str]:
-        group_ids = list_memberships(self.profile.id).values("group_id")
-        matches = Match.objects.filter(id=self.match_id, group_id__in=group_ids)
-        revision = matches.values_list("revision", flat=True).first()
-        if revision is None:
-            raise NotFoundError
-        self.revision = revision
+        revisions = list(self.revision_query.all())
+        if not revisions:
+            return set()
+        self.revision = revisions[0]
         return {get_match_topic(self.match_id)}
 
     def build_initial_frame(self) -> str:
-        match = get_match_for_member(match_id=self.match_id, profile=self.profile)
+        match = get_match_for_member(match_id=self.match_id, profile=self.device_token.profile)
         return encode_frame("match", serialize_match(match))
 
     def build_heartbeat_frame(self) -> str:
@@ -171,8 +184,16 @@ class ProfileConsumer(AuthenticatedConsumer):
     """Sends the profile's notifications and the changes in its groups."""
 
     def list_topics(self) -> set[str]:
-        group_topics = {get_group_topic(group_id) for group_id in list_group_ids(self.profile.id)}
-        return {get_profile_topic(self.profile.id), *group_topics}
+        # The outer join gives a profile without memberships one row of nulls.
+        rows = DeviceToken.objects.filter(id=self.device_token.id).values_list(
+            "profile__memberships__group_id", "profile__memberships__left_at"
+        )
+        if not rows:
+            return set()
+        group_topics = {
+            get_group_topic(group_id) for group_id, left_at in rows if group_id and not left_at
+        }
+        return {get_profile_topic(self.device_token.profile_id), *group_topics}
 
     def build_initial_frame(self) -> str:
         return encode_frame("subscribed", {})
