@@ -185,9 +185,9 @@ RATE_LIMITS = {
     "sign_in_code_per_email_daily": (20, timedelta(days=1)),
     "sign_in_per_ip_address": (600, timedelta(minutes=15)),
     "join_per_profile": (10, timedelta(minutes=10)),
+    "join_per_ip_address": (600, timedelta(minutes=10)),
     "purchase_per_profile": (30, timedelta(minutes=10)),
     "export_per_profile": (30, timedelta(minutes=10)),
-    "join_per_ip_address": (600, timedelta(minutes=10)),
 }
 
 REST_FRAMEWORK = {

@@ -13,7 +13,7 @@ from chalkup.accounts.models import (
 )
 from chalkup.accounts.providers.apple import revoke_refresh_token
 from chalkup.accounts.sign_in_codes import create_sign_in_code
-from chalkup.core.outside_services import OutsideServiceError
+from chalkup.core.external_services import ExternalServiceError
 
 
 # `smtplib.SMTPException` is a subclass of `OSError`.
@@ -45,6 +45,6 @@ def delete_expired_credentials() -> None:
 def revoke_apple_tokens() -> None:
     for revocation in PendingRevocation.objects.all():
         # After a failure the row remains for the next scheduled run.
-        with suppress(OutsideServiceError):
+        with suppress(ExternalServiceError):
             revoke_refresh_token(revocation.refresh_token)
             revocation.delete()

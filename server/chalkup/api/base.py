@@ -1,3 +1,4 @@
+from collections.abc import Callable
 from typing import Any, cast
 
 from django.db import DataError
@@ -7,6 +8,7 @@ from rest_framework import serializers
 from rest_framework.exceptions import NotFound, ParseError
 from rest_framework.pagination import CursorPagination
 from rest_framework.request import Request
+from rest_framework.response import Response
 from rest_framework.throttling import BaseThrottle
 from rest_framework.views import APIView
 
@@ -40,10 +42,10 @@ class ApiView(APIView):
     def validate_query(self, serializer_class: type[Serializer]) -> dict[str, Any]:
         return _validate_data(serializer_class, self.request.query_params.dict())
 
-    def paginate_queryset(
-        self, queryset: QuerySet[Model], *, ordering: str
-    ) -> tuple[list[Any], str | None]:
-        """Return the page that `?cursor=` selects, and the URL of the next page."""
+    def build_page_response(
+        self, queryset: QuerySet[Model], *, ordering: str, serialize: Callable[[list[Any]], Any]
+    ) -> Response:
+        """Respond with the page that `?cursor=` selects, and the URL of the next page."""
         paginator = CursorPagination()
         paginator.page_size = PAGE_SIZE
         # `id` keeps the order of equal values the same on every page.
@@ -52,7 +54,7 @@ class ApiView(APIView):
             page = paginator.paginate_queryset(queryset, self.request) or []
         except (NotFound, DataError):
             raise ParseError("The cursor is malformed or out of range.") from None
-        return page, paginator.get_next_link()
+        return Response({"results": serialize(page), "next": paginator.get_next_link()})
 
 
 class PublicApiView(ApiView):

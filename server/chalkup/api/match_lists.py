@@ -8,7 +8,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chalkup.api.base import ApiView, CursorQuerySerializer, build_page_schema
-from chalkup.groups.access import get_membership
+from chalkup.groups.access import require_membership
 from chalkup.matches.models import Match
 from chalkup.matches.selectors import (
     list_ended_matches,
@@ -35,7 +35,7 @@ class OpenMatchListView(ApiView):
 class LiveMatchListView(ApiView):
     @extend_schema(operation_id="list_live_matches", responses=MatchSerializer(many=True))
     def get(self, request: Request, group_id: UUID) -> Response:
-        get_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
         return Response(serialize_matches(list_live_matches(group_id)))
 
 
@@ -46,9 +46,10 @@ class RecentMatchListView(ApiView):
         responses=MATCH_PAGE_SCHEMA,
     )
     def get(self, request: Request, group_id: UUID) -> Response:
-        get_membership(group_id=group_id, profile_id=self.profile.id)
-        page, next_url = self.paginate_queryset(list_ended_matches(group_id), ordering="-ended_at")
-        return Response({"results": serialize_matches(page), "next": next_url})
+        require_membership(group_id=group_id, profile_id=self.profile.id)
+        return self.build_page_response(
+            list_ended_matches(group_id), ordering="-ended_at", serialize=serialize_matches
+        )
 
 
 urlpatterns = [

@@ -1,4 +1,5 @@
 from http import HTTPStatus
+from typing import Any
 from uuid import UUID
 
 from django.urls import path
@@ -11,10 +12,10 @@ from chalkup.api.base import ApiView, CursorQuerySerializer, build_page_schema
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import Serializer
 from chalkup.matches.serializers import MatchSerializer
-from chalkup.notifications.models import MessageKey, NotificationType
+from chalkup.notifications.models import MessageKey, Notification, NotificationType
 from chalkup.notifications.selectors import get_notification, list_notifications
 from chalkup.notifications.services import mark_notifications_read
-from chalkup.tournaments.models import NAME_BY_TYPE
+from chalkup.tournaments.models import TYPE_CHOICES
 from chalkup.workflows.notification_details import Outcome, load_notification_details
 
 
@@ -26,7 +27,7 @@ class NotificationActorSerializer(Serializer):
 class NotificationTournamentSerializer(Serializer):
     id = serializers.UUIDField()
     name = serializers.CharField()
-    type = serializers.ChoiceField(list(NAME_BY_TYPE))
+    type = serializers.ChoiceField(TYPE_CHOICES)
     format = serializers.ChoiceField(MatchFormat.choices)
 
 
@@ -59,10 +60,13 @@ class NotificationListView(ApiView):
     )
     def get(self, request: Request) -> Response:
         notifications = list_notifications(self.profile.id)
-        page, next_url = self.paginate_queryset(notifications, ordering="-created_at")
-        details = load_notification_details(page, profile_id=self.profile.id)
-        results = NotificationSerializer(details, many=True).data
-        return Response({"results": results, "next": next_url})
+        return self.build_page_response(
+            notifications, ordering="-created_at", serialize=self.serialize_page
+        )
+
+    def serialize_page(self, notifications: list[Notification]) -> Any:
+        details = load_notification_details(notifications, profile_id=self.profile.id)
+        return NotificationSerializer(details, many=True).data
 
 
 class NotificationView(ApiView):

@@ -7,6 +7,7 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 
 from chalkup.api.base import ApiView
+from chalkup.api.matches import MATCH_RESOURCE
 from chalkup.core.serializers import Serializer
 from chalkup.matches.models import CLIENT_ID_MAX_LENGTH, RackKind
 from chalkup.matches.serializers import MatchSerializer, serialize_match
@@ -31,16 +32,6 @@ class UndoRackQuerySerializer(Serializer):
 
 class DeclareDefaultSerializer(Serializer):
     loser_id = serializers.UUIDField()
-
-
-class RackListView(ApiView):
-    @extend_schema(
-        operation_id="record_rack", request=RecordRackSerializer, responses=MatchSerializer
-    )
-    def post(self, request: Request, match_id: UUID) -> Response:
-        body = self.validate_body(RecordRackSerializer)
-        match = record_rack(match_id=match_id, profile=self.profile, **body)
-        return Response(serialize_match(match))
 
 
 class LastRackView(ApiView):
@@ -71,7 +62,7 @@ class DefaultView(ApiView):
 
 
 urlpatterns = [
-    path("matches/<uuid:match_id>/racks", RackListView.as_view()),
+    MATCH_RESOURCE.build_route("racks", record_rack, RecordRackSerializer),
     path("matches/<uuid:match_id>/racks/last", LastRackView.as_view()),
     path("matches/<uuid:match_id>/default", DefaultView.as_view()),
 ]

@@ -68,8 +68,9 @@ class EventMatchListView(ApiView):
             event=query["event"],
             match_format=query.get("format"),
         )
-        page, next_url = self.paginate_queryset(matches, ordering="-confirmed_at")
-        return Response({"results": serialize_matches(page), "next": next_url})
+        return self.build_page_response(
+            matches, ordering="-confirmed_at", serialize=serialize_matches
+        )
 
 
 urlpatterns = [

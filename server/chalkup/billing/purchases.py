@@ -31,7 +31,7 @@ class StorePurchase:
 
 
 def fetch_purchase(*, store: str, purchase_token: str, profile_id: UUID) -> StorePurchase:
-    """Ask the store. Raise `UnknownPurchaseError` or `OutsideServiceError` if it has no answer."""
+    """Ask the store. Raise `UnknownPurchaseError` or `ExternalServiceError` if it has no answer."""
     if store not in settings.BILLING_STORES:
         raise InvalidInputError("store", "Purchases from that store aren’t available.")
 

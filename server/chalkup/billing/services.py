@@ -13,7 +13,7 @@ from chalkup.billing.errors import PurchaseOwnershipError, UnknownPurchaseError
 from chalkup.billing.models import Subscription
 from chalkup.billing.purchases import StorePurchase, fetch_purchase
 from chalkup.billing.selectors import find_current_subscription
-from chalkup.core.outside_services import OutsideServiceError
+from chalkup.core.external_services import ExternalServiceError
 from chalkup.core.publishing import get_profile_topic, publish_frame
 
 CHECK_INTERVAL = timedelta(days=1)
@@ -35,7 +35,7 @@ def recheck_subscription(*, subscription: Subscription) -> None:
             store=subscription.store,
             purchase_token=subscription.purchase_token,
         )
-    except OutsideServiceError:
+    except ExternalServiceError:
         # An outage changes no plan, and the subscription stays due.
         return
     except PurchaseOwnershipError:
@@ -66,7 +66,7 @@ def _sync_purchase(*, profile_id: UUID, store: str, purchase_token: str) -> Stor
     )
     if purchase.acknowledge is not None:
         # The check after `RETRY_INTERVAL` repeats a failed acknowledgement.
-        with suppress(OutsideServiceError):
+        with suppress(ExternalServiceError):
             purchase.acknowledge()
     return purchase
 
@@ -149,8 +149,10 @@ def _end_subscription_if_expired(subscription: Subscription) -> None:
 @transaction.atomic
 def _end_subscription(subscription: Subscription) -> None:
     (profile,) = lock_profiles([subscription.profile_id])
-    unchanged = Subscription.objects.filter(id=subscription.id, checked_at=subscription.checked_at)
-    unchanged.update(is_active=False, next_check_at=None)
+    unchanged_rows = Subscription.objects.filter(
+        id=subscription.id, checked_at=subscription.checked_at
+    )
+    unchanged_rows.update(is_active=False, next_check_at=None)
     _update_plan(profile)
 
 

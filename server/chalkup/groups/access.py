@@ -48,7 +48,7 @@ def require_admin(membership: Membership) -> None:
 
 
 def require_owner(membership: Membership) -> None:
-    if membership.group.owner_id != membership.profile_id:
+    if not membership.is_owner:
         raise OwnerRequiredError
 
 

@@ -69,5 +69,9 @@ class Membership(BaseModel):
         return self.role == Role.ADMIN
 
     @property
+    def is_owner(self) -> bool:
+        return self.profile_id == self.group.owner_id
+
+    @property
     def display_name(self) -> str:
         return get_member_name(self.profile.display_name, left_at=self.left_at)

@@ -84,7 +84,7 @@ class Match(BaseModel):
     admin_action = models.CharField(max_length=16, choices=AdminAction, blank=True)
     admin_id = models.UUIDField(null=True)
 
-    # Plain columns, because this app sits below the tournaments app.
+    # Plain columns, because this app must not depend on the tournaments app.
     tournament_id = models.UUIDField(null=True, db_index=True)
     tournament_fixture_id = models.UUIDField(null=True)
     tournament_name = models.CharField(max_length=40, blank=True)

@@ -5,7 +5,7 @@ from collections.abc import Callable, Iterable, Mapping, Sequence
 from typing import NamedTuple, TypeVar
 
 # Two different win rates over at most 2**32 matches differ by at least 2**-64, so at this scale
-# integers order exactly as the fractions do. `Fraction` keys take a third of a leaderboard request.
+# integers order exactly as the fractions do. `Fraction` keys are much slower to compare.
 WIN_RATE_SCALE = 2**64
 
 Key = TypeVar("Key", int, tuple[int, int])

@@ -19,6 +19,7 @@ NAME_BY_TYPE: dict[str, str] = {
     TournamentType.DOUBLE_LIFE.value: "Double-Life Championship",
     TournamentType.GROUP_CHAMP.value: "Group Championship",
 }
+TYPE_CHOICES = list(NAME_BY_TYPE)
 SECTION_CHOICES = [(section.value, section.value) for section in Section]
 DECISION_CHOICES = [(decision.value, decision.value) for decision in Decision]
 
@@ -148,9 +149,6 @@ class Fixture(models.Model):
                 name="fixture_unique_key",
             )
         ]
-
-    def __str__(self) -> str:
-        return f"{self.bracket} round {self.round}, fixture {self.fixture_index}"
 
     @property
     def key(self) -> FixtureKey:

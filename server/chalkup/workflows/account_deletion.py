@@ -37,7 +37,7 @@ def delete_account(*, profile: Profile) -> None:
 def _leave_groups(profile: Profile) -> None:
     lock_groups(profile.memberships.values_list("group_id", flat=True))
     for membership in list_memberships(profile.id).select_related("group"):
-        if membership.group.owner_id == profile.id:
+        if membership.is_owner:
             _assign_successor(owner=membership)
         end_membership(membership=membership)
 

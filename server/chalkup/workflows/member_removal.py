@@ -20,7 +20,7 @@ from chalkup.matches.errors import InvalidMatchStateError
 from chalkup.matches.models import OPEN_STATES, CloseReason, Match, MatchState
 from chalkup.matches.selectors import list_player_matches
 from chalkup.matches.services.transitions import close_match, save_and_publish_match
-from chalkup.tournaments.services.lifecycle import withdraw_former_member
+from chalkup.tournaments.services.withdrawals import withdraw_former_member
 
 
 @transaction.atomic
@@ -55,8 +55,7 @@ def end_membership(*, membership: Membership) -> None:
 
 
 def _require_can_leave(membership: Membership) -> None:
-    is_owner = membership.profile_id == membership.group.owner_id
-    if is_owner and list_members(membership.group_id).count() > 1:
+    if membership.is_owner and list_members(membership.group_id).count() > 1:
         raise OwnershipTransferRequiredError("Hand the group to someone else before you leave.")
     if _list_member_matches(membership).filter(state=MatchState.LIVE).exists():
         raise InvalidMatchStateError("Finish your live match before you leave.")

@@ -12,7 +12,8 @@ from chalkup.tournaments.services.invitations import (
     create_tournament,
     decline_invitation,
 )
-from chalkup.tournaments.services.lifecycle import start_tournament, withdraw_entrant
+from chalkup.tournaments.services.lifecycle import start_tournament
+from chalkup.tournaments.services.withdrawals import withdraw_entrant
 from dev.seed.matches import confirm_result, draw_rack_kind, play_rack, play_to_result, start_match
 from dev.seed.players import get_player
 from dev.seed.timeline import Timeline
@@ -30,11 +31,15 @@ def _create_autumn_open(timeline: Timeline, group: Group) -> None:
     """A finished Group Championship that Mia won, beating Sam in the final."""
     timeline.move_to_evening(weekday=THURSDAY, week_offset=3)
     usernames = ["mia", "sam", "priya", "jo", "leo", "tom", "ava", "raj"]
-    tournament = _start(group, "Autumn Open", TournamentType.GROUP_CHAMP, "r3", usernames)
+    tournament = _create_running_tournament(
+        group, "Autumn Open", TournamentType.GROUP_CHAMP, "r3", usernames
+    )
     while matches := _list_pending_matches(tournament):
         for match in matches:
             winner, loser = (name for name in usernames if get_player(name).id in match.player_ids)
-            _play(timeline, tournament, winner, loser, loser_score=timeline.random.randrange(3))
+            _play_fixture(
+                timeline, tournament, winner, loser, loser_score=timeline.random.randrange(3)
+            )
 
 
 def _create_club_league(timeline: Timeline, group: Group) -> None:
@@ -44,7 +49,9 @@ def _create_club_league(timeline: Timeline, group: Group) -> None:
         *["mia", "kofi", "grace", "nikos", "sam", "lukasz"],
         *["minh", "hana", "alexandra", "finn", "ines", "ben"],
     ]
-    tournament = _start(group, "Club League", TournamentType.GROUP_CHAMP, "r3", usernames)
+    tournament = _create_running_tournament(
+        group, "Club League", TournamentType.GROUP_CHAMP, "r3", usernames
+    )
     for match in _list_pending_matches(tournament)[:6]:
         play_to_result(timeline, start_match(match))
         confirm_result(match)
@@ -57,11 +64,13 @@ def _create_riverside_cup(timeline: Timeline, group: Group) -> None:
         *["mia", "sam", "priya", "jo", "kofi", "grace", "nikos"],
         *["lukasz", "minh", "yuki", "olena", "alexandra", "carmen"],
     ]
-    tournament = _start(group, "Riverside Cup", TournamentType.KNOCKOUT, "r3", usernames)
+    tournament = _create_running_tournament(
+        group, "Riverside Cup", TournamentType.KNOCKOUT, "r3", usernames
+    )
     carmen = get_player("carmen")
     withdraw_entrant(tournament_id=tournament.id, profile=carmen, entrant_id=carmen.id)
-    _play(timeline, tournament, "minh", "lukasz", loser_score=2)
-    _play(timeline, tournament, "kofi", "alexandra", loser_score=0)
+    _play_fixture(timeline, tournament, "minh", "lukasz", loser_score=2)
+    _play_fixture(timeline, tournament, "kofi", "alexandra", loser_score=0)
     play_to_result(timeline, start_match(_get_match(tournament, "nikos", "yuki")))
 
 
@@ -69,10 +78,12 @@ def _create_winter_championship(timeline: Timeline, group: Group) -> None:
     """A Double-Life Championship of seven. Mia plays Jo now, and Sam is up against Leo."""
     timeline.move_before_present(timedelta(minutes=100))
     usernames = ["mia", "sam", "priya", "jo", "tom", "leo", "ava"]
-    tournament = _start(group, "Winter Championship", TournamentType.DOUBLE_LIFE, "r5", usernames)
-    _play(timeline, tournament, "jo", "tom", loser_score=3)
-    _play(timeline, tournament, "sam", "ava", loser_score=1)
-    _play(timeline, tournament, "leo", "priya", loser_score=4)
+    tournament = _create_running_tournament(
+        group, "Winter Championship", TournamentType.DOUBLE_LIFE, "r5", usernames
+    )
+    _play_fixture(timeline, tournament, "jo", "tom", loser_score=3)
+    _play_fixture(timeline, tournament, "sam", "ava", loser_score=1)
+    _play_fixture(timeline, tournament, "leo", "priya", loser_score=4)
     match = start_match(_get_match(tournament, "mia", "jo"))
     _play_racks(timeline, match, ["mia", "jo", "jo", "mia", "mia"])
 
@@ -94,7 +105,7 @@ def _create_spring_cup(timeline: Timeline, group: Group) -> None:
     decline_invitation(tournament_id=tournament.id, profile=get_player("zoe"))
 
 
-def _start(
+def _create_running_tournament(
     group: Group, name: str, tournament_type: str, match_format: str, usernames: list[str]
 ) -> Tournament:
     """`usernames` is in seed order."""
@@ -126,7 +137,7 @@ def _get_match(tournament: Tournament, *usernames: str) -> Match:
     )
 
 
-def _play(
+def _play_fixture(
     timeline: Timeline, tournament: Tournament, winner: str, loser: str, *, loser_score: int
 ) -> None:
     match = start_match(_get_match(tournament, winner, loser))

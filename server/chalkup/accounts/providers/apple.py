@@ -1,5 +1,4 @@
 import hashlib
-import time
 from functools import cache
 from http import HTTPStatus
 from typing import Any
@@ -14,15 +13,15 @@ from chalkup.accounts.identities import (
     UnverifiedEmailError,
     VerifiedIdentity,
 )
-from chalkup.core.outside_services import (
+from chalkup.core.apple_jwt import sign_apple_jwt
+from chalkup.core.external_services import (
     REQUEST_TIMEOUT_SECONDS,
-    OutsideServiceError,
+    ExternalServiceError,
     call_service,
 )
 
 SERVICE_NAME = "Apple"
 ISSUER = "https://appleid.apple.com"
-CLIENT_SECRET_LIFETIME_SECONDS = 5 * 60
 
 
 def verify_apple_identity(credentials: ProviderCredentials) -> VerifiedIdentity:
@@ -63,7 +62,7 @@ def _decode_id_token(id_token: str) -> dict[str, Any]:
             options={"require": ["exp", "sub"]},
         )
     except jwt.PyJWKClientConnectionError as error:
-        raise OutsideServiceError(SERVICE_NAME, cause=error) from None
+        raise ExternalServiceError(SERVICE_NAME, cause=error) from None
     except jwt.PyJWTError:
         raise InvalidIdentityError from None
 
@@ -87,16 +86,13 @@ def _exchange_code(authorization_code: str, *, subject: str) -> str:
 
 
 def _build_client_fields() -> dict[str, str]:
-    issued_at = int(time.time())
-    client_secret = jwt.encode(
+    client_secret = sign_apple_jwt(
         {
             "iss": settings.APPLE_TEAM_ID,
             "sub": settings.APPLE_BUNDLE_ID,
             "aud": ISSUER,
-            "iat": issued_at,
-            "exp": issued_at + CLIENT_SECRET_LIFETIME_SECONDS,
         },
-        jwt.Key.load(settings.APPLE_SIGN_IN_PRIVATE_KEY, "ES256"),
-        headers={"kid": settings.APPLE_SIGN_IN_KEY_ID},
+        private_key=settings.APPLE_SIGN_IN_PRIVATE_KEY,
+        key_id=settings.APPLE_SIGN_IN_KEY_ID,
     )
     return {"client_id": settings.APPLE_BUNDLE_ID, "client_secret": client_secret}

@@ -11,7 +11,7 @@ from chalkup.accounts.identities import (
     UnverifiedEmailError,
     VerifiedIdentity,
 )
-from chalkup.core.outside_services import call_service
+from chalkup.core.external_services import call_service
 
 ISSUERS = ("accounts.google.com", "https://accounts.google.com")
 GMAIL_SUFFIXES = ("@gmail.com", "@googlemail.com")
@@ -28,7 +28,7 @@ def verify_google_identity(credentials: ProviderCredentials) -> VerifiedIdentity
     if claims.get("email_verified") is not True:
         raise UnverifiedEmailError
 
-    # Google verified any other address only once, and it may since have changed hands.
+    # Google verified any other address only once, and it may since have a new owner.
     is_authoritative = claims["email"].lower().endswith(GMAIL_SUFFIXES) or "hd" in claims
     return VerifiedIdentity(
         subject=claims["sub"], verified_email=claims["email"] if is_authoritative else ""

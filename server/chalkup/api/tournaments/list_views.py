@@ -18,7 +18,7 @@ from chalkup.api.tournaments.serializers import (
     TournamentPromptSerializer,
     TournamentSummarySerializer,
 )
-from chalkup.groups.access import get_membership
+from chalkup.groups.access import get_membership, require_membership
 from chalkup.tournaments.models import Tournament
 from chalkup.tournaments.selectors import list_entered_tournaments, list_titles, list_tournaments
 
@@ -35,8 +35,11 @@ class TournamentListQuerySerializer(CursorQuerySerializer):
 
 class BaseTournamentPageView(ApiView):
     def build_response(self, tournaments: QuerySet[Tournament]) -> Response:
-        page, next_url = self.paginate_queryset(tournaments, ordering="-created_at")
-        return Response({"results": describe_summaries(page, self.profile), "next": next_url})
+        return self.build_page_response(
+            tournaments,
+            ordering="-created_at",
+            serialize=lambda page: describe_summaries(page, self.profile),
+        )
 
 
 class GroupTournamentListView(BaseTournamentPageView):
@@ -46,7 +49,7 @@ class GroupTournamentListView(BaseTournamentPageView):
         responses=TOURNAMENT_PAGE_SCHEMA,
     )
     def get(self, request: Request, group_id: UUID) -> Response:
-        get_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
         is_active = self.validate_query(TournamentListQuerySerializer)["is_active"]
         return self.build_response(list_tournaments(group_id, is_active=is_active))
 
@@ -59,8 +62,8 @@ class TitleListView(BaseTournamentPageView):
     )
     def get(self, request: Request, group_id: UUID, profile_id: UUID) -> Response:
         """List the group's tournaments that the member has won."""
-        get_membership(group_id=group_id, profile_id=self.profile.id)
-        get_membership(group_id=group_id, profile_id=profile_id)
+        require_membership(group_id=group_id, profile_id=self.profile.id)
+        require_membership(group_id=group_id, profile_id=profile_id)
         return self.build_response(list_titles(group_id=group_id, profile_id=profile_id))
 
 

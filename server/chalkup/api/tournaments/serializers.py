@@ -7,16 +7,14 @@ from chalkup.core.serializers import Serializer
 from chalkup.matches.models import MatchState
 from chalkup.tournaments.models import (
     DECISION_CHOICES,
-    NAME_BY_TYPE,
     SECTION_CHOICES,
+    TYPE_CHOICES,
     InvitationState,
     Seeding,
     SlotState,
     TournamentState,
 )
 from chalkup.tournaments.next_steps import StepKind
-
-TYPE_CHOICES = list(NAME_BY_TYPE)
 
 
 class BlockerSerializer(Serializer):

@@ -10,11 +10,7 @@ from rest_framework.response import Response
 from chalkup.api.action_routes import ActionResource
 from chalkup.api.base import ApiView
 from chalkup.api.tournaments.presenters import describe_tournament
-from chalkup.api.tournaments.serializers import (
-    TYPE_CHOICES,
-    TournamentPreviewSerializer,
-    TournamentSerializer,
-)
+from chalkup.api.tournaments.serializers import TournamentPreviewSerializer, TournamentSerializer
 from chalkup.core.formats import MatchFormat
 from chalkup.core.serializers import NameField, Serializer
 from chalkup.tournaments.access import get_tournament_for_member
@@ -22,6 +18,7 @@ from chalkup.tournaments.engine.sizes import MAX_GROUP_SIZE, MIN_GROUP_SIZE
 from chalkup.tournaments.models import (
     TOURNAMENT_NAME_MAX_LENGTH,
     TOURNAMENT_NAME_MIN_LENGTH,
+    TYPE_CHOICES,
     Seeding,
 )
 from chalkup.tournaments.selectors import get_preview
@@ -31,11 +28,8 @@ from chalkup.tournaments.services.invitations import (
     decline_invitation,
     invite_members,
 )
-from chalkup.tournaments.services.lifecycle import (
-    cancel_tournament,
-    start_tournament,
-    withdraw_entrant,
-)
+from chalkup.tournaments.services.lifecycle import cancel_tournament, start_tournament
+from chalkup.tournaments.services.withdrawals import withdraw_entrant
 
 GROUP_SIZE_MESSAGE = f"A group has {MIN_GROUP_SIZE} to {MAX_GROUP_SIZE} players."
 

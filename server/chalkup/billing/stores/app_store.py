@@ -1,6 +1,5 @@
 """The App Store Server API. The purchase token is a transaction id."""
 
-import time
 from datetime import UTC, datetime
 from http import HTTPStatus
 from typing import Any
@@ -11,10 +10,10 @@ from django.conf import settings
 
 from chalkup.billing.errors import UnknownPurchaseError
 from chalkup.billing.purchases import PLAN_BY_PRODUCT_ID, StorePurchase, parse_buyer_id
-from chalkup.core.outside_services import OutsideServiceError, call_service
+from chalkup.core.apple_jwt import sign_apple_jwt
+from chalkup.core.external_services import ExternalServiceError, call_service
 
 SERVICE_NAME = "the App Store"
-API_TOKEN_LIFETIME_SECONDS = 5 * 60
 ACTIVE_STATUS = 1
 GRACE_PERIOD_STATUS = 4
 AUTO_RENEW_ON = 1
@@ -60,7 +59,7 @@ def _fetch_statuses(transaction_id: str) -> dict[str, Any]:
         status_codes.append(status_code)
 
     if HTTPStatus.UNAUTHORIZED in status_codes:
-        raise OutsideServiceError(SERVICE_NAME, cause=f"statuses {status_codes}")
+        raise ExternalServiceError(SERVICE_NAME, cause=f"statuses {status_codes}")
     raise UnknownPurchaseError
 
 
@@ -89,15 +88,12 @@ def _decode_payload(signed_payload: str) -> dict[str, Any]:
 
 
 def _create_api_token() -> str:
-    issued_at = int(time.time())
-    return jwt.encode(
+    return sign_apple_jwt(
         {
             "iss": settings.APP_STORE_ISSUER_ID,
             "aud": "appstoreconnect-v1",
             "bid": settings.APPLE_BUNDLE_ID,
-            "iat": issued_at,
-            "exp": issued_at + API_TOKEN_LIFETIME_SECONDS,
         },
-        jwt.Key.load(settings.APP_STORE_PRIVATE_KEY, "ES256"),
-        headers={"kid": settings.APP_STORE_KEY_ID},
+        private_key=settings.APP_STORE_PRIVATE_KEY,
+        key_id=settings.APP_STORE_KEY_ID,
     )

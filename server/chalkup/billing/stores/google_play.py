@@ -16,7 +16,11 @@ from google.oauth2.service_account import Credentials
 
 from chalkup.billing.errors import UnknownPurchaseError
 from chalkup.billing.purchases import PLAN_BY_PRODUCT_ID, StorePurchase, parse_buyer_id
-from chalkup.core.outside_services import REQUEST_TIMEOUT_SECONDS, OutsideServiceError, call_service
+from chalkup.core.external_services import (
+    REQUEST_TIMEOUT_SECONDS,
+    ExternalServiceError,
+    call_service,
+)
 
 SERVICE_NAME = "Google Play"
 API_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
@@ -84,7 +88,7 @@ def _fetch_access_token() -> str:
         try:
             credentials.refresh(partial(Request(), timeout=REQUEST_TIMEOUT_SECONDS))
         except GoogleAuthError as error:
-            raise OutsideServiceError(SERVICE_NAME, cause=error) from None
+            raise ExternalServiceError(SERVICE_NAME, cause=error) from None
     return str(credentials.token)
 
 

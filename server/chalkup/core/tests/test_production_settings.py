@@ -12,7 +12,7 @@ from testing.clients import create_client
 from testing.factories import ProfileFactory
 
 REQUIRED_VARIABLES = ["SECRET_KEY", "ALLOWED_HOSTS", "DATABASE_URL", "REDIS_URL", "EMAIL_URL"]
-OUTSIDE_SERVICE_VARIABLES = [
+EXTERNAL_SERVICE_VARIABLES = [
     "GOOGLE_CLIENT_IDS",
     "APPLE_SIGN_IN_KEY_ID",
     "APPLE_SIGN_IN_PRIVATE_KEY",
@@ -97,7 +97,7 @@ def test_every_scheduled_name_is_a_registered_task(load_production_settings):
 def test_documented_variables_enable_every_provider_and_store(
     load_production_settings, monkeypatch
 ):
-    for variable in OUTSIDE_SERVICE_VARIABLES:
+    for variable in EXTERNAL_SERVICE_VARIABLES:
         monkeypatch.setenv(variable, "value")
 
     loaded_settings = load_production_settings()

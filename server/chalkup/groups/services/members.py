@@ -28,7 +28,7 @@ def update_member(
     if role == Role.MEMBER and member.is_admin:
         if member != admin:
             require_owner(admin)
-        if member.profile_id == member.group.owner_id:
+        if member.is_owner:
             raise OwnershipTransferRequiredError
     if role is not None:
         member.role = role

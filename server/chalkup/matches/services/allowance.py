@@ -21,16 +21,16 @@ def count_free_matches_left(profile: Profile) -> int | None:
     return max(0, max_match_count - profile.free_matches_used - unsettled_count)
 
 
-def has_match_allowance(profile: Profile) -> bool:
-    return count_free_matches_left(profile) != 0
+def require_own_allowance(profile: Profile) -> None:
+    if count_free_matches_left(profile) == 0:
+        raise SubscriptionRequiredError(reason=LimitReason.MATCHES)
 
 
 def require_match_allowance(match: Match, *, caller: Profile) -> None:
     player_by_id = {player.id: player for player in lock_profiles(match.player_ids)}
     opponent_id = match.get_opponent_id(caller.id)
-    if not has_match_allowance(player_by_id[caller.id]):
-        raise SubscriptionRequiredError(reason=LimitReason.MATCHES)
-    if not has_match_allowance(player_by_id[opponent_id]):
+    require_own_allowance(player_by_id[caller.id])
+    if count_free_matches_left(player_by_id[opponent_id]) == 0:
         opponent_name = match.membership_by_profile_id[opponent_id].display_name
         raise OpponentSubscriptionRequiredError(opponent_name=opponent_name)
 

@@ -5,11 +5,10 @@ from uuid import UUID, uuid4
 from django.db import transaction
 
 from chalkup.accounts.models import Profile
-from chalkup.billing.errors import LimitReason, SubscriptionRequiredError
 from chalkup.core.errors import InvalidInputError
 from chalkup.groups.access import lock_group_for_member, require_format_allowed
 from chalkup.groups.selectors import list_members
-from chalkup.matches.services.allowance import has_match_allowance
+from chalkup.matches.services.allowance import require_own_allowance
 from chalkup.notifications.models import MessageKey
 from chalkup.notifications.services import (
     build_notifications,
@@ -93,7 +92,7 @@ def accept_invitation(*, tournament_id: UUID, profile: Profile) -> Tournament:
         raise InvitationRequiredError
 
     require_format_allowed(membership, tournament.format)
-    _require_entry_allowance(membership.profile)
+    require_own_allowance(membership.profile)
     if invitation.state == InvitationState.DECLINED:
         open_count = tournament.invitations.exclude(state=InvitationState.DECLINED).count()
         if open_count >= get_max_entrant_count(tournament.type, membership.group):
@@ -116,16 +115,20 @@ def decline_invitation(*, tournament_id: UUID, profile: Profile) -> Tournament:
 def _send_invitations(tournament: Tournament, *, admin: Profile, entrant_ids: list[UUID]) -> None:
     if len(set(entrant_ids)) < len(entrant_ids):
         raise InvalidInputError("entrant_ids", "Choose each player only once.")
-    existing = list(tournament.invitations.all())
-    open_ids = {item.profile_id for item in existing if item.state != InvitationState.DECLINED}
+    existing_invitations = list(tournament.invitations.all())
+    open_ids = {
+        item.profile_id for item in existing_invitations if item.state != InvitationState.DECLINED
+    }
     new_ids = [profile_id for profile_id in entrant_ids if profile_id not in open_ids]
     require_capacity(tournament, entrant_count=len(open_ids) + len(new_ids), caller=admin)
     _require_eligible_members(tournament, new_ids)
     if admin.id in new_ids:
-        _require_entry_allowance(admin)
+        require_own_allowance(admin)
 
-    id_by_profile_id = {invitation.profile_id: invitation.id for invitation in existing}
-    first_index = 1 + max((invitation.pick_index for invitation in existing), default=-1)
+    id_by_profile_id = {invitation.profile_id: invitation.id for invitation in existing_invitations}
+    first_index = 1 + max(
+        (invitation.pick_index for invitation in existing_invitations), default=-1
+    )
     invitations = [
         Invitation(
             id=id_by_profile_id.get(profile_id) or uuid4(),
@@ -154,11 +157,6 @@ def _require_eligible_members(tournament: Tournament, profile_ids: list[UUID]) -
         raise InvalidInputError("entrant_ids", "Every player has to be a member of this group.")
     for member in members:
         require_format_allowed(member, tournament.format)
-
-
-def _require_entry_allowance(profile: Profile) -> None:
-    if not has_match_allowance(profile):
-        raise SubscriptionRequiredError(reason=LimitReason.MATCHES)
 
 
 def _get_own_invitation(tournament: Tournament, profile: Profile) -> Invitation:

@@ -9,7 +9,7 @@ from chalkup.core.errors import ConflictError, NotFoundError
 from chalkup.matches.models import OPEN_STATES, Match
 from chalkup.matches.services.disputes import dispute_match
 from chalkup.matches.services.scoring import declare_default
-from chalkup.tournaments.services.lifecycle import withdraw_entrant
+from chalkup.tournaments.services.withdrawals import withdraw_entrant
 from chalkup.tournaments.tests.helpers import get_state
 from chalkup.workflows.match_results import admin_confirm_match, reopen_match, void_match
 from chalkup.workflows.member_removal import remove_member

@@ -15,7 +15,7 @@ logger = logging.getLogger(__name__)
 REQUEST_TIMEOUT_SECONDS = 4
 
 
-class OutsideServiceError(ServiceUnavailableError):
+class ExternalServiceError(ServiceUnavailableError):
     """The service gave no usable response, so nothing is known about the request's subject."""
 
     def __init__(self, service_name: str, *, cause: object) -> None:
@@ -37,8 +37,8 @@ def call_service(
         if response.status_code in expected_error_statuses:
             return response.status_code, {}
         if not response.ok:
-            raise OutsideServiceError(service_name, cause=f"status {response.status_code}")
+            raise ExternalServiceError(service_name, cause=f"status {response.status_code}")
         return response.status_code, response.json() if response.content else {}
     except requests.RequestException as error:
         # The exception's text holds the URL, which can hold a purchase token.
-        raise OutsideServiceError(service_name, cause=type(error).__name__) from None
+        raise ExternalServiceError(service_name, cause=type(error).__name__) from None
