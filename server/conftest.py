@@ -3,12 +3,14 @@ from uuid import uuid4
 import pytest
 from django.utils import timezone
 
-from chalkup.groups.services.members import update_member
 from chalkup.matches.services.disputes import dispute_match
 from chalkup.matches.services.requests import request_match
 from config import settings as production_settings
-from testing.factories import add_member, create_test_group
+from testing.factories import add_admin, add_member, create_test_group
 from testing.matches import finish_and_confirm_match, finish_match, start_match
+from testing.tournaments import add_entrants, invite_entrants
+
+pytest_plugins = ["testing.mock_services.fixtures"]
 
 
 @pytest.fixture
@@ -17,9 +19,6 @@ def production_rate_limits(settings, time_machine):
     settings.RATE_LIMITS = dict(production_settings.RATE_LIMITS)
     settings.CACHES = {"default": {**settings.CACHES["default"], "KEY_PREFIX": str(uuid4())}}
     time_machine.move_to(timezone.now(), tick=False)
-
-
-pytest_plugins = ["testing.mock_services.fixtures"]
 
 
 @pytest.fixture
@@ -34,11 +33,9 @@ def admin(group):
 
 
 @pytest.fixture
-def second_admin(group, admin):
+def second_admin(group):
     """An admin who is not the owner."""
-    profile = add_member(group)
-    update_member(group_id=group.id, profile=admin, member_id=profile.id, role="admin")
-    return profile
+    return add_admin(group)
 
 
 @pytest.fixture
@@ -85,3 +82,15 @@ def disputed_match(finished_match, player_b):
 @pytest.fixture
 def confirmed_match(finished_match):
     return finish_and_confirm_match(finished_match)
+
+
+@pytest.fixture
+def entrants(group):
+    """Four members, in seed order."""
+    return add_entrants(group, 4)
+
+
+@pytest.fixture
+def inviting_tournament(group, entrants):
+    """A Knockout Cup with four pending invitations."""
+    return invite_entrants(group, entrants)

@@ -5,6 +5,18 @@ from uuid import uuid4
 from testing.clients import create_client
 
 
+def post_social_sign_in(credentials):
+    return create_client().post("/auth/social", credentials)
+
+
+def get_profile(profile):
+    return create_client(profile).get("/profile").json()
+
+
+def post_group(profile, name="Friday Pool"):
+    return create_client(profile).post("/groups", {"name": name})
+
+
 def post_join(profile, code):
     return create_client(profile).post("/groups/join", {"code": code})
 
@@ -13,8 +25,10 @@ def patch_member(group, caller, member, **body):
     return create_client(caller).patch(f"/groups/{group.id}/members/{member.id}", body)
 
 
-def delete_member(group, caller, member):
-    return create_client(caller).delete(f"/groups/{group.id}/members/{member.id}")
+def delete_member(group, caller, member, **query):
+    return create_client(caller).delete(
+        f"/groups/{group.id}/members/{member.id}", query_params=query
+    )
 
 
 def post_match_request(group, challenger, opponent, match_format="r3"):
@@ -57,3 +71,13 @@ def list_notifications(profile):
 
 def list_message_keys(profile):
     return [notification["message_key"] for notification in list_notifications(profile)]
+
+
+def post_tournament_action(tournament, caller, action, **body):
+    return create_client(caller).post(f"/tournaments/{tournament.id}/{action}", body)
+
+
+def list_ids(profile, url):
+    """Return the ids in a plain list, or on the first page of a paginated one."""
+    data = create_client(profile).get(url).json()
+    return [item["id"] for item in (data["results"] if isinstance(data, dict) else data)]

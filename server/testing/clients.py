@@ -14,3 +14,7 @@ def create_client(profile=None):
 def get_error(response):
     """Return a refusal's status code and error code."""
     return response.status_code, response.json()["error"]["code"]
+
+
+def get_message(response):
+    return response.json()["error"]["message"]

@@ -2,6 +2,7 @@ import factory
 
 from chalkup.accounts.models import Plan, Profile
 from chalkup.groups.services.groups import create_group, join_group
+from chalkup.groups.services.members import update_member
 
 
 class ProfileFactory(factory.django.DjangoModelFactory):
@@ -22,4 +23,14 @@ def create_test_group(**owner_fields):
 def add_member(group, **profile_fields):
     profile = ProfileFactory(**profile_fields)
     join_group(profile=profile, code=group.join_code)
+    return profile
+
+
+def update_profile(profile, **fields):
+    Profile.objects.filter(id=profile.id).update(**fields)
+
+
+def add_admin(group, **profile_fields):
+    profile = add_member(group, **profile_fields)
+    update_member(group_id=group.id, profile=group.owner, member_id=profile.id, role="admin")
     return profile

@@ -1,7 +1,7 @@
-"""Every route that reads or changes a group's data, with a valid request for each.
+"""Tables of well-formed requests.
 
-The access and input tests run against each row. Add a row with every such route, and add a new
-`{placeholder}` to the `route_ids` fixture.
+The access and input tests run against each row of `GROUP_ROUTES`. Add a row with every route that
+reads or changes a group's data, and add a new `{placeholder}` to the `route_ids` fixture.
 """
 
 import json
@@ -131,3 +131,15 @@ GROUP_ROUTES = [
     Route("post", "/tournaments/{tournament_id}/withdrawals", {"profile_id": "{profile_id}"}),
     Route("post", "/matches/{match_id}/admin-confirm", {"score_revision": 0}),
 ]
+
+
+ACCOUNT_ROUTES = [
+    Route("post", "/auth/code", {"email": "sam@example.com"}),
+    Route("post", "/auth/verify", {"email": "sam@example.com", "code": "123456"}),
+    Route("post", "/auth/social", {"provider": "dev", "id_token": "sam@example.com"}),
+    Route("patch", "/profile", {"display_name": "Sam"}),
+    Route("post", "/billing/purchases", {"store": "dev", "purchase_token": "club"}),
+    Route("post", "/groups", {"name": "Friday Pool"}),
+    Route("post", "/groups/join", {"code": "000000"}),
+]
+ALL_ROUTES = GROUP_ROUTES + ACCOUNT_ROUTES

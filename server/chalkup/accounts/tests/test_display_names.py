@@ -1,6 +1,6 @@
 import pytest
 
-from testing.clients import create_client
+from testing.clients import create_client, get_message
 from testing.factories import ProfileFactory
 
 pytestmark = pytest.mark.django_db
@@ -27,9 +27,9 @@ def test_name_is_normalized(typed_name, expected_name):
 
 @pytest.mark.parametrize("name", ["", "   ", " J ", "x" * 25])
 def test_name_needs_2_to_24_characters(name):
-    assert patch_display_name(name).json()["error"]["message"] == "Use 2 to 24 characters."
+    assert get_message(patch_display_name(name)) == "Use 2 to 24 characters."
 
 
 @pytest.mark.parametrize("name", ["\u200b\u200b", "\u3164\u3164", "\u2800\u2800", "Sam\x07"])
 def test_invisible_name_is_refused(name):
-    assert "can see" in patch_display_name(name).json()["error"]["message"]
+    assert "can see" in get_message(patch_display_name(name))

@@ -4,6 +4,7 @@ import pytest
 from cryptography.hazmat.primitives.asymmetric import rsa
 
 from chalkup.accounts.models import Profile
+from testing.api import post_social_sign_in
 from testing.clients import create_client, get_error
 from testing.factories import ProfileFactory
 
@@ -13,16 +14,12 @@ def provider(request):
     return request.getfixturevalue(request.param)
 
 
-def sign_in(credentials):
-    return create_client().post("/auth/social", credentials)
-
-
 def get_profile_id(credentials):
-    return sign_in(credentials).json()["profile"]["id"]
+    return post_social_sign_in(credentials).json()["profile"]["id"]
 
 
 def test_valid_token_starts_a_session(provider):
-    token = sign_in(provider.create_credentials()).json()["token"]
+    token = post_social_sign_in(provider.create_credentials()).json()["token"]
 
     response = create_client().get("/profile", headers={"Authorization": f"Bearer {token}"})
 
@@ -43,7 +40,7 @@ def test_valid_token_starts_a_session(provider):
     ],
 )
 def test_invalid_token_is_refused(provider, overrides):
-    response = sign_in(provider.create_credentials(**overrides))
+    response = post_social_sign_in(provider.create_credentials(**overrides))
 
     assert get_error(response) == (400, "invalid_input")
     assert not Profile.objects.exists()
@@ -51,7 +48,7 @@ def test_invalid_token_is_refused(provider, overrides):
 
 @pytest.mark.parametrize("id_token", ["text", "a.b.c", "e30.e30.", "W10.W10.W10", "é.é.é"])
 def test_malformed_token_is_refused(provider, id_token):
-    response = sign_in({**provider.create_credentials(), "id_token": id_token})
+    response = post_social_sign_in({**provider.create_credentials(), "id_token": id_token})
 
     assert get_error(response) == (400, "invalid_input")
 
@@ -71,7 +68,9 @@ def test_verified_address_links_to_its_existing_profile(provider):
 def test_provider_outage_is_reported_as_unavailable(provider):
     provider.is_down = True
 
-    assert get_error(sign_in(provider.create_credentials())) == (503, "service_unavailable")
+    response = post_social_sign_in(provider.create_credentials())
+
+    assert get_error(response) == (503, "service_unavailable")
 
 
 def test_google_does_not_link_an_address_that_it_does_not_host(google):
@@ -97,7 +96,7 @@ def test_google_accepts_a_request_without_a_nonce(google):
     credentials = google.create_credentials()
     del credentials["nonce"]
 
-    assert sign_in(credentials).status_code == 200
+    assert post_social_sign_in(credentials).status_code == 200
 
 
 @pytest.mark.parametrize("field_name", ["nonce", "authorization_code"])
@@ -105,11 +104,11 @@ def test_apple_requires_its_extra_fields(apple, field_name):
     credentials = apple.create_credentials()
     del credentials[field_name]
 
-    assert get_error(sign_in(credentials)) == (400, "invalid_input")
+    assert get_error(post_social_sign_in(credentials)) == (400, "invalid_input")
 
 
 def test_apple_accepts_email_verified_as_a_string(apple):
-    assert sign_in(apple.create_credentials(email_verified="true")).status_code == 200
+    assert post_social_sign_in(apple.create_credentials(email_verified="true")).status_code == 200
 
 
 def test_apple_accounts_without_an_address_get_separate_profiles(apple):
@@ -120,15 +119,15 @@ def test_apple_accounts_without_an_address_get_separate_profiles(apple):
 
 def test_apple_credentials_work_once(apple):
     credentials = apple.create_credentials()
-    sign_in(credentials)
+    post_social_sign_in(credentials)
 
-    assert get_error(sign_in(credentials)) == (400, "invalid_input")
+    assert get_error(post_social_sign_in(credentials)) == (400, "invalid_input")
 
 
 def test_apple_code_of_another_account_is_refused(apple):
     other_code = apple.create_credentials(sub="other")["authorization_code"]
 
-    response = sign_in({**apple.create_credentials(), "authorization_code": other_code})
+    response = post_social_sign_in({**apple.create_credentials(), "authorization_code": other_code})
 
     assert get_error(response) == (400, "invalid_input")
 
@@ -138,6 +137,6 @@ def test_unconfigured_provider_is_not_listed(google):
 
 
 def test_unconfigured_provider_is_refused(google):
-    response = sign_in({**google.create_credentials(), "provider": "apple"})
+    response = post_social_sign_in({**google.create_credentials(), "provider": "apple"})
 
     assert list(response.json()["error"]["fields"]) == ["provider"]

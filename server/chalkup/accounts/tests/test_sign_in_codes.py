@@ -11,7 +11,7 @@ from django.utils import timezone
 
 from chalkup.accounts.models import SignInCode
 from chalkup.accounts.tasks import delete_expired_credentials
-from testing.clients import create_client, get_error
+from testing.clients import create_client, get_error, get_message
 from testing.concurrency import list_status_codes, run_concurrently
 from testing.factories import ProfileFactory
 
@@ -175,7 +175,7 @@ def test_simultaneous_guesses_cannot_exceed_5_attempts(request_code):
 
     responses = run_concurrently([partial(post_verify, wrong_code)] * 10)
 
-    assert sum("isn’t right" in response.json()["error"]["message"] for response in responses) == 5
+    assert sum("isn’t right" in get_message(response) for response in responses) == 5
 
 
 @pytest.mark.django_db(transaction=True)
@@ -223,7 +223,7 @@ class TestRateLimit:
             assert post_code().status_code == 204
             time_machine.shift(timedelta(minutes=15))
 
-        assert post_code().json()["error"]["message"] == "Too many tries. Try again in 19 hours."
+        assert get_message(post_code()) == "Too many tries. Try again in 19 hours."
 
     def test_sign_in_routes_share_the_limit_of_an_ip_address(self, settings):
         _, window = settings.RATE_LIMITS["sign_in_per_ip_address"]

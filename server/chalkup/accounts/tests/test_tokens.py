@@ -6,6 +6,7 @@ from django.utils import timezone
 
 from chalkup.accounts.tasks import delete_expired_credentials
 from chalkup.accounts.tokens import issue_token
+from testing.api import post_social_sign_in
 from testing.clients import create_client, get_error
 from testing.factories import ProfileFactory
 
@@ -80,6 +81,6 @@ def test_revoked_token_does_not_block_signing_in(db):
 def test_dev_provider_signs_in_the_profile_with_that_address(profile):
     body = {"provider": "dev", "id_token": profile.email.upper()}
 
-    session = create_client().post("/auth/social", body).json()
+    session = post_social_sign_in(body).json()
 
     assert session["profile"]["id"] == str(profile.id)

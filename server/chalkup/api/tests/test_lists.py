@@ -1,5 +1,3 @@
-from django.db import connection
-from django.test.utils import CaptureQueriesContext
 from django.utils import timezone
 
 from chalkup.matches.models import Match
@@ -7,6 +5,7 @@ from testing.api import post_join
 from testing.clients import create_client
 from testing.factories import add_member, create_test_group
 from testing.matches import add_rack, finish_and_confirm_match, start_match
+from testing.queries import count_queries
 
 
 def test_query_counts_of_lists_do_not_grow(group, player_a):
@@ -26,18 +25,13 @@ def test_query_counts_of_lists_do_not_grow(group, player_a):
         add_rack(start_match(group, opponent, player_a), winner=player_a)
         finish_and_confirm_match(start_match(group, opponent, player_a, "single"))
 
-    def count_queries(url):
-        with CaptureQueriesContext(connection) as queries:
-            assert client.get(url).status_code == 200
-        return len(queries)
-
     add_rows_to_every_list()
-    expected_counts = {url: count_queries(url) for url in urls}
+    expected_counts = {url: count_queries(client.get, url) for url in urls}
 
     add_rows_to_every_list()
     add_rows_to_every_list()
 
-    assert {url: count_queries(url) for url in urls} == expected_counts
+    assert {url: count_queries(client.get, url) for url in urls} == expected_counts
 
 
 def test_pages_hold_every_match_once_when_end_times_are_equal(group, player_a, player_b):

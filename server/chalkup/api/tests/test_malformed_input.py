@@ -7,21 +7,10 @@ from uuid import UUID
 
 import pytest
 
-from testing.api import get_match, get_member
-from testing.clients import create_client, get_error
+from testing.api import get_match
+from testing.clients import create_client, get_error, get_message
 from testing.factories import ProfileFactory
-from testing.routes import GROUP_ROUTES, Route
-
-ACCOUNT_ROUTES = [
-    Route("post", "/auth/code", {"email": "sam@example.com"}),
-    Route("post", "/auth/verify", {"email": "sam@example.com", "code": "123456"}),
-    Route("post", "/auth/social", {"provider": "dev", "id_token": "sam@example.com"}),
-    Route("patch", "/profile", {"display_name": "Sam"}),
-    Route("post", "/billing/purchases", {"store": "dev", "purchase_token": "club"}),
-    Route("post", "/groups", {"name": "Friday Pool"}),
-    Route("post", "/groups/join", {"code": "000000"}),
-]
-ALL_ROUTES = GROUP_ROUTES + ACCOUNT_ROUTES
+from testing.routes import ALL_ROUTES, GROUP_ROUTES
 
 # No field accepts any of these.
 INVALID_VALUES = [{"a": 1}, [["a"]], "a\x00b", "a\ud800b", "x" * 10_000]
@@ -60,7 +49,7 @@ def test_body_that_is_not_a_json_object_gets_400(db, text):
     response = create_client().generic("POST", "/auth/code", text, "application/json")
 
     assert get_error(response) == (400, "invalid_input")
-    assert response.json()["error"]["message"] == "Chalkup couldn’t read that request."
+    assert get_message(response) == "Chalkup couldn’t read that request."
 
 
 def test_form_body_gets_415(db):
@@ -120,34 +109,3 @@ def test_invalid_cursor_gets_400(db, cursor):
 
 def test_unsupported_method_gets_405(db):
     assert get_error(create_client().put("/auth/code")) == (405, "method_not_allowed")
-
-
-def test_profile_update_cannot_set_the_plan_or_the_allowance(db):
-    client = create_client(ProfileFactory(plan="free", free_matches_used=3))
-
-    client.patch("/profile", {"display_name": "Sam", "plan": "club", "free_matches_used": 0})
-
-    profile = client.get("/profile").json()
-    assert (profile["plan"], profile["free_matches_used"]) == ("free", 3)
-
-
-def test_sign_in_cannot_set_the_plan(db):
-    body = {"provider": "dev", "id_token": "sam@example.com", "plan": "club"}
-
-    assert create_client().post("/auth/social", body).json()["profile"]["plan"] == "free"
-
-
-def test_join_cannot_set_the_role(group):
-    profile = ProfileFactory()
-
-    create_client(profile).post("/groups/join", {"code": group.join_code, "role": "admin"})
-
-    assert get_member(group, profile)["role"] == "member"
-
-
-def test_match_request_cannot_set_the_state_or_the_score(group, player_a, player_b):
-    body = {"group_id": group.id, "opponent_id": player_b.id, "format": "r3"}
-
-    response = create_client(player_a).post("/matches", {**body, "state": "live", "score_a": 2})
-
-    assert (response.json()["state"], response.json()["score_a"]) == ("pending_start", 0)

@@ -28,7 +28,7 @@ from chalkup.matches.services.disputes import dispute_match
 from chalkup.matches.services.requests import request_match
 from testing.factories import add_member, create_test_group
 from testing.matches import add_rack, finish_and_confirm_match, finish_match, start_match
-from testing.routes import GROUP_ROUTES, Route, fill_placeholders
+from testing.routes import ALL_ROUTES, Route, fill_placeholders
 from testing.tournaments import (
     add_entrants,
     create_accepted_tournament,
@@ -45,16 +45,11 @@ CHECKS = [
     content_type_conformance,
     response_schema_conformance,
 ]
-# Valid requests for the operations that need input and have no row in `GROUP_ROUTES`, or one
+# Valid requests for the operations that need input and have no row in `ALL_ROUTES`, or one
 # that does not succeed.
 OTHER_ROUTES = [
-    Route("post", "/auth/code", {"email": "sam@example.com"}),
     Route("post", "/auth/verify", {"email": "sam@example.com", "code": "{sign_in_code}"}),
-    Route("post", "/auth/social", {"provider": "dev", "id_token": "sam@example.com"}),
-    Route("post", "/billing/purchases", {"store": "dev", "purchase_token": "club"}),
-    Route("post", "/groups", {"name": "Friday Pool"}),
     Route("post", "/groups/join", {"code": "{join_code}"}),
-    Route("patch", "/profile", {"display_name": "Sam"}),
     Route("post", "/matches/{match_id}/confirm"),
     Route("post", "/matches/{match_id}/admin-confirm"),
     Route("post", "/notifications/read", {"ref_id": "{match_id}"}),
@@ -119,7 +114,7 @@ def build_valid_cases(operation, ids, stored_ids):
     route = next(
         (
             route
-            for route in [*OTHER_ROUTES, *GROUP_ROUTES]
+            for route in [*OTHER_ROUTES, *ALL_ROUTES]
             if (route.method, route.path) == (operation.method, operation.path)
         ),
         Route(operation.method, operation.path),
@@ -154,7 +149,7 @@ def is_uuid(value):
 
 def check_operation(operation, valid_cases, send_case):
     successful_cases = [case for case in valid_cases if send_case(case).status_code < 300]
-    assert successful_cases, "No valid request succeeded. Add one to GROUP_ROUTES or OTHER_ROUTES."
+    assert successful_cases, "No valid request succeeded. Add one to ALL_ROUTES or OTHER_ROUTES."
     valid_case = successful_cases[0]
 
     strategies = [

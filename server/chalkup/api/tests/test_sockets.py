@@ -20,7 +20,7 @@ from testing.sockets import TIMEOUT_SECONDS, SocketClient, run_sync
 
 pytestmark = pytest.mark.django_db(transaction=True)
 
-ACCESS_DENIED = 4403
+ACCESS_DENIED_CLOSE_CODE = 4403
 PROFILE_PATH = "/ws/profile"
 
 
@@ -168,7 +168,7 @@ async def test_removal_closes_the_match_socket_before_any_further_frame(
 
     await run_sync(delete_member, group, admin, player_b)
 
-    assert await socket.receive_close_code() == ACCESS_DENIED
+    assert await socket.receive_close_code() == ACCESS_DENIED_CLOSE_CODE
 
 
 async def test_removed_members_profile_socket_gets_nothing_more_from_the_group(
@@ -195,7 +195,7 @@ async def test_heartbeat_closes_a_socket_that_missed_its_removal(open_socket, ma
 
     await socket.send_heartbeat()
 
-    assert await socket.receive_close_code() == ACCESS_DENIED
+    assert await socket.receive_close_code() == ACCESS_DENIED_CLOSE_CODE
 
 
 async def test_sign_out_closes_only_that_devices_socket(open_socket, admin):
@@ -205,6 +205,6 @@ async def test_sign_out_closes_only_that_devices_socket(open_socket, admin):
 
     await run_sync(create_client().post, "/auth/sign-out", headers=headers)
 
-    assert await socket.receive_close_code() == ACCESS_DENIED
+    assert await socket.receive_close_code() == ACCESS_DENIED_CLOSE_CODE
     await other_socket.send_heartbeat()
     assert (await other_socket.receive_frame())["type"] == "pong"

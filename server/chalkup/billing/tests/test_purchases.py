@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from chalkup.workflows.account_deletion import delete_account
 from testing.clients import get_error
-from testing.concurrency import run_concurrently
+from testing.concurrency import list_status_codes, run_concurrently
 from testing.factories import ProfileFactory
 
 OWNERSHIP_ERROR = (409, "purchase_owned_by_other_profile")
@@ -49,10 +49,9 @@ def test_unknown_token_is_refused(store, buyer, submit_purchase, purchase_token)
 
 
 def test_unknown_product_is_refused(store, buyer, submit_purchase):
-    assert get_error(submit_purchase(store.sell(buyer, "another_product"))) == (
-        400,
-        "invalid_input",
-    )
+    response = submit_purchase(store.sell(buyer, "another_product"))
+
+    assert get_error(response) == (400, "invalid_input")
 
 
 def test_another_profiles_purchase_is_refused(store, submit_purchase, get_plan):
@@ -85,7 +84,7 @@ def test_simultaneous_claims_bind_a_purchase_to_one_profile(app_store, buyer, su
         [partial(submit_purchase, purchase, claimant) for claimant in claimants]
     )
 
-    assert sorted(response.status_code for response in responses) == [200, 409, 409, 409]
+    assert list_status_codes(responses) == [200, 409, 409, 409]
 
 
 def test_store_outage_is_reported_as_unavailable(store, buyer, submit_purchase):

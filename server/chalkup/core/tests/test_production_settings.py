@@ -8,6 +8,7 @@ import pytest
 from django.core.exceptions import ImproperlyConfigured
 from django.utils.module_loading import import_string
 
+from testing.api import post_social_sign_in
 from testing.clients import create_client
 from testing.factories import ProfileFactory
 
@@ -52,7 +53,7 @@ def test_dev_provider_is_refused(load_production_settings, settings):
     settings.IDENTITY_PROVIDERS = load_production_settings()["IDENTITY_PROVIDERS"]
     body = {"provider": "dev", "id_token": "sam@example.com"}
 
-    error = create_client().post("/auth/social", body).json()["error"]
+    error = post_social_sign_in(body).json()["error"]
 
     assert list(error["fields"]) == ["provider"]
 

@@ -9,10 +9,9 @@ from django.utils import timezone
 
 from chalkup.exports.models import Export
 from chalkup.exports.tasks import delete_expired_exports
-from chalkup.groups.services.members import update_member
 from chalkup.workflows.profile_renaming import rename_profile
 from testing.clients import create_client, get_error
-from testing.factories import add_member, create_test_group
+from testing.factories import add_admin, add_member, create_test_group
 from testing.matches import add_rack, finish_and_confirm_match, start_match
 
 
@@ -27,12 +26,6 @@ def download_export(group, match_format="r3"):
 
 def read_rows(response):
     return list(csv.reader(io.StringIO(response.content.decode("utf-8-sig"))))
-
-
-def add_admin(group, **profile_fields):
-    profile = add_member(group, **profile_fields)
-    update_member(group_id=group.id, profile=group.owner, member_id=profile.id, role="admin")
-    return profile
 
 
 def test_export_lists_the_standings_in_rank_order(group, live_match, player_a, player_b):

@@ -2,15 +2,11 @@ import re
 
 import pytest
 
-from testing.api import post_join
+from testing.api import post_group, post_join
 from testing.clients import create_client, get_error
 from testing.factories import ProfileFactory
 
 pytestmark = pytest.mark.django_db
-
-
-def post_group(name):
-    return create_client(ProfileFactory()).post("/groups", {"name": name})
 
 
 def test_creator_is_the_groups_admin():
@@ -23,12 +19,14 @@ def test_creator_is_the_groups_admin():
 
 
 def test_join_code_has_six_unambiguous_characters():
-    assert re.fullmatch("[A-HJ-NP-Z2-9]{6}", post_group("Thursday Pool").json()["join_code"])
+    join_code = post_group(ProfileFactory()).json()["join_code"]
+
+    assert re.fullmatch("[A-HJ-NP-Z2-9]{6}", join_code)
 
 
 @pytest.mark.parametrize("name", ["ab", "x" * 41])
 def test_name_needs_3_to_40_characters(name):
-    error = post_group(name).json()["error"]
+    error = post_group(ProfileFactory(), name).json()["error"]
 
     assert error["fields"] == {"name": ["Use 3 to 40 characters."]}
 

@@ -4,10 +4,10 @@ import pytest
 
 from chalkup.accounts.models import Plan, Profile
 from chalkup.groups.models import Membership
-from testing.api import delete_member, post_join
+from testing.api import delete_member, post_group, post_join
 from testing.clients import create_client, get_error
 from testing.concurrency import list_status_codes, run_concurrently
-from testing.factories import ProfileFactory, add_member, create_test_group
+from testing.factories import ProfileFactory, add_member, create_test_group, update_profile
 
 pytestmark = pytest.mark.django_db
 
@@ -17,10 +17,6 @@ def create_group_of_size(member_count, *, owner_plan=Plan.PLAYER):
     profiles = Profile.objects.bulk_create(ProfileFactory.build_batch(member_count - 1))
     Membership.objects.bulk_create(Membership(group=group, profile=profile) for profile in profiles)
     return group
-
-
-def post_group(profile):
-    return create_client(profile).post("/groups", {"name": "Friday Pool"})
 
 
 def test_free_member_cannot_create_a_second_group(group):
@@ -82,12 +78,22 @@ def test_former_member_does_not_count_toward_capacity():
     assert post_join(ProfileFactory(), group.join_code).status_code == 200
 
 
-def test_lapsed_club_plan_blocks_joins_and_keeps_every_member():
+@pytest.fixture
+def lapsed_group():
+    """A group of 20 whose owner no longer has the Club plan."""
     group = create_group_of_size(20, owner_plan=Plan.CLUB)
-    Profile.objects.filter(id=group.owner_id).update(plan=Plan.FREE)
+    update_profile(group.owner, plan=Plan.FREE)
+    return group
 
-    assert get_error(post_join(ProfileFactory(), group.join_code)) == (403, "group_full")
-    assert len(create_client(group.owner).get(f"/groups/{group.id}/members").json()) == 20
+
+def test_lapsed_club_plan_blocks_joins(lapsed_group):
+    assert get_error(post_join(ProfileFactory(), lapsed_group.join_code)) == (403, "group_full")
+
+
+def test_lapsed_club_plan_keeps_every_member(lapsed_group):
+    response = create_client(lapsed_group.owner).get(f"/groups/{lapsed_group.id}/members")
+
+    assert len(response.json()) == 20
 
 
 @pytest.mark.django_db(transaction=True)

@@ -1,18 +1,18 @@
 import pytest
 
-from chalkup.accounts.models import Plan, Profile
-from testing.api import get_match, post_action, post_match_request
-from testing.clients import create_client, get_error
-from testing.factories import add_member, create_test_group
+from chalkup.accounts.models import Plan
+from testing.api import get_match, get_profile, post_action, post_join, post_match_request
+from testing.clients import create_client, get_error, get_message
+from testing.factories import add_member, create_test_group, update_profile
 from testing.matches import finish_and_confirm_match, finish_match, start_match
 
 
 def set_free_plan(profile, *, used_count):
-    Profile.objects.filter(id=profile.id).update(plan=Plan.FREE, free_matches_used=used_count)
+    update_profile(profile, plan=Plan.FREE, free_matches_used=used_count)
 
 
 def get_used_count(profile):
-    return create_client(profile).get("/profile").json()["free_matches_used"]
+    return get_profile(profile)["free_matches_used"]
 
 
 def test_confirmation_uses_a_match_of_free_players_only(finished_match, player_a, player_b):
@@ -45,7 +45,7 @@ def test_refusal_names_the_opponent_whose_allowance_is_used(group, player_a, pla
     response = post_match_request(group, player_a, player_b)
 
     assert get_error(response) == (403, "opponent_subscription_required")
-    assert "Priya Shah" in response.json()["error"]["message"]
+    assert "Priya Shah" in get_message(response)
 
 
 @pytest.mark.parametrize(
@@ -77,7 +77,7 @@ def test_started_but_unconfirmed_match_counts_toward_the_limit(
 
 def test_limit_spans_groups(live_match, player_a):
     other_group = create_test_group()
-    create_client(player_a).post("/groups/join", {"code": other_group.join_code})
+    post_join(player_a, other_group.join_code)
     set_free_plan(player_a, used_count=2)
 
     response = post_match_request(other_group, player_a, other_group.owner)

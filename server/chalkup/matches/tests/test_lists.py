@@ -1,11 +1,5 @@
-from testing.api import delete_member, post_action
-from testing.clients import create_client
+from testing.api import delete_member, list_ids, post_action
 from testing.matches import finish_match, start_match
-
-
-def list_ids(profile, url):
-    data = create_client(profile).get(url).json()
-    return [match["id"] for match in (data["results"] if isinstance(data, dict) else data)]
 
 
 def test_live_list_has_only_live_matches(group, finished_match, admin, player_a):

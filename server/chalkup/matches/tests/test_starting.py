@@ -4,9 +4,8 @@ import pytest
 
 from chalkup.matches.tasks import expire_match_requests
 from testing.api import get_match, list_message_keys, patch_member, post_action, post_match_request
-from testing.clients import get_error
+from testing.clients import get_error, get_message
 from testing.factories import ProfileFactory
-from testing.matches import add_rack
 
 
 @pytest.mark.parametrize(
@@ -123,7 +122,7 @@ def test_request_needs_the_format_for_both_players(
     response = post_match_request(group, player_a, player_b, "r9")
 
     assert get_error(response) == (403, "format_not_allowed")
-    assert player.display_name in response.json()["error"]["message"]
+    assert player.display_name in get_message(response)
     assert not group.matches.exists()
 
 
@@ -136,43 +135,3 @@ def test_acceptance_needs_the_format_for_both_players(
     response = post_action(pending_match, player_b, "accept")
 
     assert get_error(response) == (403, "format_not_allowed")
-
-
-def test_one_player_abandons_at_0_0(live_match, player_b):
-    match = post_action(live_match, player_b, "abandon").json()
-
-    assert (match["state"], match["close_reason"]) == ("void", "abandoned")
-
-
-def test_one_player_cannot_abandon_after_a_rack(live_match, player_a, player_b):
-    add_rack(live_match, winner=player_a)
-    post_action(live_match, player_b, "abandon")
-
-    match = post_action(live_match, player_b, "abandon").json()
-
-    assert (match["state"], match["abandon_requested_by_id"]) == ("live", str(player_b.id))
-
-
-def test_both_players_abandon_after_a_rack(live_match, player_a, player_b):
-    add_rack(live_match, winner=player_a)
-    post_action(live_match, player_b, "abandon")
-
-    match = post_action(live_match, player_a, "abandon").json()
-
-    assert match["state"] == "void"
-
-
-def test_further_rack_clears_a_request_to_abandon(live_match, player_a, player_b):
-    add_rack(live_match, winner=player_a)
-    post_action(live_match, player_b, "abandon")
-    add_rack(live_match, winner=player_b)
-
-    match = post_action(live_match, player_a, "abandon").json()
-
-    assert match["state"] == "live"
-
-
-def test_finished_match_cannot_be_abandoned(finished_match, player_b):
-    response = post_action(finished_match, player_b, "abandon")
-
-    assert get_error(response) == (409, "invalid_match_state")

@@ -1,6 +1,6 @@
 import pytest
 
-from testing.api import post_action, post_match_request
+from testing.api import list_notifications, post_action, post_match_request, post_tournament_action
 from testing.clients import create_client, get_error
 
 
@@ -58,8 +58,8 @@ def test_answering_a_request_marks_it_read(pending_match, player_b, action):
 
 
 @pytest.mark.parametrize("action", ["accept", "decline"])
-def test_answering_an_invitation_marks_it_read(tournament, entrants, action):
-    create_client(entrants[0]).post(f"/tournaments/{tournament.id}/{action}")
+def test_answering_an_invitation_marks_it_read(inviting_tournament, entrants, action):
+    post_tournament_action(inviting_tournament, entrants[0], action)
 
     assert get_unread_count(entrants[0]) == 0
 
@@ -70,6 +70,6 @@ def test_delivery_marks_earlier_notifications_about_the_subject(
     with django_capture_on_commit_callbacks(execute=True):
         post_action(disputed_match, admin, "void")
 
-    notifications = create_client(player_a).get("/notifications").json()["results"]
+    notifications = list_notifications(player_a)
 
     assert [notification["read"] for notification in notifications] == [False, True]

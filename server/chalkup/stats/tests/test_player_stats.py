@@ -57,7 +57,7 @@ def test_recent_results_are_the_last_ten_newest_first(fetch_stats, group, player
 
     results = fetch_stats(player_a)["recent_results"]
 
-    assert [result["match_id"] for result in results] == [str(m.id) for m in matches[:0:-1]]
+    assert [result["match_id"] for result in results] == [str(match.id) for match in matches[:0:-1]]
 
 
 def test_recent_result_is_from_the_players_side(fetch_stats, live_match, player_b):

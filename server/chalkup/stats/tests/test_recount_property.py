@@ -47,7 +47,9 @@ class Simulation:
 
     def play_new_match(self):
         member_ids = {member.profile_id for member in list_members(self.group.id)}
-        players = self.random.sample([p for p in self.players if p.id in member_ids], 2)
+        players = self.random.sample(
+            [player for player in self.players if player.id in member_ids], 2
+        )
         [match_format] = self.random.choices(FORMATS, weights=[5, 1])
         self.matches.append(start_match(self.group, *players, match_format))
         self.complete_match(self.matches[-1])
@@ -116,15 +118,25 @@ def recount_stats(match_format):
 
 def recount_rank(player_id, rival_ids, counts, win_counts):
     keys = {
-        i: (Fraction(counts[i]["won"], counts[i]["played"]), counts[i]["won"]) for i in rival_ids
+        rival_id: (
+            Fraction(counts[rival_id]["won"], counts[rival_id]["played"]),
+            counts[rival_id]["won"],
+        )
+        for rival_id in rival_ids
     }
     rank, previous_tied_ids = 1, None
     while True:
         rank += sum(key > keys[player_id] for key in keys.values())
-        tied_ids = {i for i, key in keys.items() if key == keys[player_id]}
+        tied_ids = {rival_id for rival_id, key in keys.items() if key == keys[player_id]}
         if tied_ids == previous_tied_ids:
             return rank
-        keys = {i: sum(win_counts[i, j] - win_counts[j, i] for j in tied_ids) for i in tied_ids}
+        keys = {
+            rival_id: sum(
+                win_counts[rival_id, other_id] - win_counts[other_id, rival_id]
+                for other_id in tied_ids
+            )
+            for rival_id in tied_ids
+        }
         previous_tied_ids = tied_ids
 
 
@@ -135,13 +147,17 @@ def assert_stats_equal_recount(group, match_format):
     assert {line.pop("profile_id"): Counter(line) for line in stat_lines} == counts
 
     memberships = Membership.objects.all()
-    assert {m.profile_id for m in memberships if m.division.get(match_format) == "pro"} == pro_ids
+    assert {
+        member.profile_id for member in memberships if member.division.get(match_format) == "pro"
+    } == pro_ids
 
-    listed_ids = {m.profile_id for m in memberships if m.left_at is None} & set(counts)
+    member_ids = {member.profile_id for member in memberships if member.left_at is None}
+    listed_ids = member_ids & set(counts)
     leaderboard = get_leaderboard(group_id=group.id, match_format=match_format)
     for division, rival_ids in [("pro", listed_ids & pro_ids), ("amateur", listed_ids - pro_ids)]:
         assert {row["profile_id"]: row["rank"] for row in leaderboard[division]} == {
-            str(i): recount_rank(i, rival_ids, counts, win_counts) for i in rival_ids
+            str(rival_id): recount_rank(rival_id, rival_ids, counts, win_counts)
+            for rival_id in rival_ids
         }
 
 

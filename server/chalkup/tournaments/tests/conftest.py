@@ -1,18 +1,6 @@
 import pytest
 
-from testing.tournaments import add_entrants, create_running_tournament, invite_entrants
-
-
-@pytest.fixture
-def entrants(group):
-    """Four members, in seed order."""
-    return add_entrants(group, 4)
-
-
-@pytest.fixture
-def lobby(group, entrants):
-    """A Knockout Cup with four pending invitations."""
-    return invite_entrants(group, entrants)
+from testing.tournaments import add_entrants, create_running_tournament
 
 
 @pytest.fixture

@@ -1,4 +1,3 @@
-from chalkup.accounts.models import Profile
 from chalkup.groups.models import Membership
 from chalkup.notifications.models import Notification
 from testing.clients import create_client
@@ -7,10 +6,6 @@ from testing.clients import create_client
 def get_tournament(tournament, viewer=None):
     client = create_client(viewer or tournament.group.owner)
     return client.get(f"/tournaments/{tournament.id}").json()
-
-
-def post_tournament_action(tournament, caller, action, **body):
-    return create_client(caller).post(f"/tournaments/{tournament.id}/{action}", body)
 
 
 def get_fixture(tournament, bracket, round_number=1, fixture_index=0):
@@ -36,17 +31,9 @@ def get_state(row):
     return row.state
 
 
-def get_message(response):
-    return response.json()["error"]["message"]
-
-
 def list_notified_ids(profile, message_key):
     notifications = Notification.objects.filter(profile=profile, message_key=message_key)
     return list(notifications.order_by("created_at").values_list("ref_id", flat=True))
-
-
-def update_profile(profile, **fields):
-    Profile.objects.filter(id=profile.id).update(**fields)
 
 
 def update_membership(profile, **fields):

@@ -3,7 +3,6 @@ import pytest
 from chalkup.tournaments.tests.helpers import (
     get_entrant,
     get_fixture,
-    get_message,
     get_slot_labels,
     get_state,
     get_tournament,
@@ -11,7 +10,7 @@ from chalkup.tournaments.tests.helpers import (
 )
 from chalkup.workflows.member_removal import remove_member
 from testing.api import post_action
-from testing.clients import get_error
+from testing.clients import get_error, get_message
 from testing.tournaments import (
     decide_all_fixtures,
     decide_fixture,

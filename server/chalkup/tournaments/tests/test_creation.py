@@ -1,14 +1,9 @@
 import pytest
 
 from chalkup.tournaments.models import Tournament
-from chalkup.tournaments.tests.helpers import (
-    get_message,
-    list_notified_ids,
-    update_membership,
-    update_profile,
-)
-from testing.clients import create_client, get_error
-from testing.factories import ProfileFactory
+from chalkup.tournaments.tests.helpers import list_notified_ids, update_membership
+from testing.clients import create_client, get_error, get_message
+from testing.factories import ProfileFactory, update_profile
 from testing.tournaments import add_entrants
 
 

@@ -6,7 +6,7 @@ import pytest
 
 from chalkup.matches.tasks import expire_match_requests
 from chalkup.tournaments.tests.helpers import get_state, update_membership
-from testing.api import post_action
+from testing.api import post_action, post_rack
 from testing.clients import get_error
 from testing.tournaments import finish_fixture, get_pending_match
 
@@ -59,9 +59,7 @@ def test_admin_starts_the_match(match, admin):
 def test_admin_scores_the_match(match, admin, entrants):
     post_action(match, admin, "accept")
 
-    response = post_action(
-        match, admin, "racks", client_id="1", winner_id=entrants[3].id, kind="normal"
-    )
+    response = post_rack(match, admin, winner=entrants[3])
 
     assert response.json()["score_b"] == 1
 

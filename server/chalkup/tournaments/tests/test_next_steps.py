@@ -1,9 +1,5 @@
-from chalkup.tournaments.tests.helpers import (
-    get_slot_labels,
-    get_tournament,
-    post_tournament_action,
-)
-from testing.api import post_action
+from chalkup.tournaments.tests.helpers import get_slot_labels, get_tournament
+from testing.api import post_action, post_tournament_action
 from testing.clients import create_client
 from testing.tournaments import (
     decide_all_fixtures,
@@ -25,14 +21,14 @@ def test_spectator_has_no_step(knockout, admin):
     assert get_step(knockout, admin) is None
 
 
-def test_invitee_is_asked_to_answer(lobby, entrants):
-    assert get_step(lobby, entrants[0])["kind"] == "invited"
+def test_invitee_is_asked_to_answer(inviting_tournament, entrants):
+    assert get_step(inviting_tournament, entrants[0])["kind"] == "invited"
 
 
-def test_accepted_entrant_waits_for_start(lobby, entrants):
-    post_tournament_action(lobby, entrants[0], "accept")
+def test_accepted_entrant_waits_for_start(inviting_tournament, entrants):
+    post_tournament_action(inviting_tournament, entrants[0], "accept")
 
-    assert get_step(lobby, entrants[0])["kind"] == "wait_for_start"
+    assert get_step(inviting_tournament, entrants[0])["kind"] == "wait_for_start"
 
 
 def test_ready_fixture_names_the_opponent(knockout, entrants):
@@ -109,10 +105,12 @@ def test_winner_of_the_final_is_champion(knockout, entrants):
     assert get_step(knockout, entrants[0])["kind"] == "champion"
 
 
-def test_prompts_carry_the_step_of_each_tournament(lobby, knockout, entrants):
+def test_prompts_carry_the_step_of_each_tournament(inviting_tournament, knockout, entrants):
     steps = {prompt["id"]: prompt["next_step"] for prompt in list_prompts(entrants[0])}
 
-    assert steps == {str(item.id): get_step(item, entrants[0]) for item in (lobby, knockout)}
+    assert steps == {
+        str(item.id): get_step(item, entrants[0]) for item in (inviting_tournament, knockout)
+    }
 
 
 def test_eliminated_player_has_no_prompt(knockout, entrants):

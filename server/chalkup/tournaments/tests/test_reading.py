@@ -8,7 +8,8 @@ from chalkup.api.tournaments.serializers import (
     TournamentPromptSerializer,
     TournamentSerializer,
 )
-from chalkup.tournaments.tests.helpers import get_tournament, post_tournament_action
+from chalkup.tournaments.tests.helpers import get_tournament
+from testing.api import list_ids, post_tournament_action
 from testing.clients import create_client
 from testing.queries import count_queries
 from testing.tournaments import (
@@ -28,17 +29,13 @@ def render_with_schema(serializer_class, body):
     return json.loads(json.dumps(serializer_class(body).data))
 
 
-def list_ids(profile, url):
-    return [tournament["id"] for tournament in create_client(profile).get(url).json()["results"]]
-
-
-def test_list_separates_active_from_ended_tournaments(group, admin, lobby, knockout):
-    post_tournament_action(lobby, admin, "cancel")
+def test_list_separates_active_from_ended_tournaments(group, admin, inviting_tournament, knockout):
+    post_tournament_action(inviting_tournament, admin, "cancel")
     url = f"/groups/{group.id}/tournaments"
 
     assert list_ids(admin, f"{url}?is_active=true") == [str(knockout.id)]
-    assert list_ids(admin, f"{url}?is_active=false") == [str(lobby.id)]
-    assert list_ids(admin, url) == [str(knockout.id), str(lobby.id)]
+    assert list_ids(admin, f"{url}?is_active=false") == [str(inviting_tournament.id)]
+    assert list_ids(admin, url) == [str(knockout.id), str(inviting_tournament.id)]
 
 
 def test_list_shows_progress(group, admin, double_life, entrants):

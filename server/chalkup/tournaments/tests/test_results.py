@@ -12,11 +12,11 @@ from chalkup.tournaments.tests.helpers import (
     get_tournament,
     list_notified_ids,
     update_membership,
-    update_profile,
 )
 from chalkup.workflows.tasks import confirm_overdue_matches
 from testing.api import post_action
 from testing.clients import get_error
+from testing.factories import update_profile
 from testing.matches import finish_and_confirm_match
 from testing.tournaments import (
     add_entrants,

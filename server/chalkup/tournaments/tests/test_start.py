@@ -4,12 +4,12 @@ from chalkup.tournaments.tests.helpers import (
     get_slot_labels,
     get_tournament,
     list_notified_ids,
-    post_tournament_action,
     update_membership,
-    update_profile,
 )
 from chalkup.workflows.member_removal import remove_member
+from testing.api import post_tournament_action
 from testing.clients import get_error
+from testing.factories import update_profile
 from testing.matches import finish_and_confirm_match, start_match
 from testing.tournaments import (
     add_entrants,
@@ -59,14 +59,14 @@ def test_fixtures_link_to_where_their_players_go(double_life):
     assert fixture["next_loss_fixture"] == get_fixture(double_life, "lower")["id"]
 
 
-def test_start_below_the_minimum_is_refused(lobby, admin):
-    response = post_tournament_action(lobby, admin, "start")
+def test_start_below_the_minimum_is_refused(inviting_tournament, admin):
+    response = post_tournament_action(inviting_tournament, admin, "start")
 
     assert get_error(response) == (409, "entrant_count_below_minimum")
 
 
-def test_lobby_states_why_start_is_blocked(lobby, entrants):
-    tournament = post_tournament_action(lobby, entrants[0], "accept").json()
+def test_inviting_tournament_states_why_start_is_blocked(inviting_tournament, entrants):
+    tournament = post_tournament_action(inviting_tournament, entrants[0], "accept").json()
 
     assert tournament["start_blocker"] == {
         "code": "entrant_count_below_minimum",
@@ -106,10 +106,9 @@ def test_lapsed_plan_blocks_a_start_above_sixteen(group, admin):
     tournament = create_accepted_tournament(group, add_entrants(group, 17))
     update_profile(admin, plan="free")
 
-    assert get_error(post_tournament_action(tournament, admin, "start")) == (
-        403,
-        "subscription_required",
-    )
+    response = post_tournament_action(tournament, admin, "start")
+
+    assert get_error(response) == (403, "subscription_required")
 
 
 def test_second_start_changes_nothing(knockout, admin):

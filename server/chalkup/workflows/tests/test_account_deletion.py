@@ -14,6 +14,7 @@ from chalkup.groups.services.members import update_member
 from chalkup.matches.services.disputes import dispute_match
 from chalkup.stats.models import StatLine
 from chalkup.workflows.member_removal import remove_member
+from testing.api import post_join, post_social_sign_in
 from testing.clients import create_client, get_error
 from testing.concurrency import run_concurrently
 from testing.factories import ProfileFactory, create_test_group
@@ -44,7 +45,7 @@ def media_root(settings, tmp_path):
 
 @pytest.fixture
 def apple_profile(apple):
-    session = create_client().post("/auth/social", apple.create_credentials()).json()
+    session = post_social_sign_in(apple.create_credentials()).json()
     return Profile.objects.get(id=session["profile"]["id"])
 
 
@@ -53,7 +54,7 @@ def test_no_table_or_file_holds_the_personal_data(
     group, live_match, player_a, player_b, media_root, field_name
 ):
     personal_text = getattr(player_a, field_name)
-    create_client().post("/auth/social", {"provider": "dev", "id_token": player_a.email})
+    post_social_sign_in({"provider": "dev", "id_token": player_a.email})
     create_sign_in_code(email=player_a.email)
     record_purchase(profile=player_a, store="dev", purchase_token="player")
     create_group(profile=player_a, name=f"{player_a.display_name}’s table")
@@ -141,7 +142,7 @@ def test_ownership_passes_to_the_longest_serving_member(group, admin, player_a, 
 def test_sole_members_group_is_closed(group, admin):
     delete_account(admin)
 
-    response = create_client(ProfileFactory()).post("/groups/join", {"code": group.join_code})
+    response = post_join(ProfileFactory(), group.join_code)
     assert get_error(response) == (404, "code_not_found")
 
 

@@ -1,14 +1,16 @@
 from datetime import timedelta
+from unittest.mock import patch
 
 import pytest
+from django.utils import timezone
 
 from chalkup.workflows.tasks import confirm_overdue_matches
 from testing.api import delete_rack, get_match, list_message_keys, post_action
 from testing.clients import get_error
-from testing.matches import finish_match
+from testing.matches import finish_match, start_match
 
 
-def test_one_confirmation_leaves_the_result_unconfirmed(finished_match, player_b):
+def test_one_players_repeated_confirmation_leaves_the_result_unconfirmed(finished_match, player_b):
     post_action(finished_match, player_b, "confirm")
 
     match = post_action(finished_match, player_b, "confirm").json()
@@ -116,3 +118,19 @@ def test_disputed_result_is_never_confirmed_automatically(disputed_match, time_m
     confirm_overdue_matches()
 
     assert get_match(disputed_match)["state"] == "disputed"
+
+
+def test_failing_overdue_match_does_not_block_a_later_one(
+    finished_match, group, admin, player_a, time_machine
+):
+    later_match = finish_match(start_match(group, admin, player_a))
+
+    time_machine.move_to(timezone.now() + timedelta(hours=49))
+
+    with patch(
+        "chalkup.workflows.match_results.add_result_to_stats", side_effect=[ValueError, None]
+    ):
+        confirm_overdue_matches()
+
+    later_match.refresh_from_db()
+    assert later_match.state == "confirmed"

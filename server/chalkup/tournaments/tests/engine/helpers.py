@@ -1,10 +1,12 @@
 from chalkup.tournaments.engine.advancement import create_bracket, record_result
 from chalkup.tournaments.engine.layout import build_layout
-from chalkup.tournaments.engine.types import Decision, Section, TournamentType
+from chalkup.tournaments.engine.types import Decision, Placeholder, Section, TournamentType
 
 KNOCKOUT = TournamentType.KNOCKOUT
 DOUBLE_LIFE = TournamentType.DOUBLE_LIFE
 GROUP_CHAMP = TournamentType.GROUP_CHAMP
+BYE = Placeholder.BYE
+PENDING = Placeholder.PENDING
 
 
 def build_bracket(tournament_type, entrant_count, group_size=None):
@@ -29,7 +31,11 @@ def list_round_slots(bracket, section, round_number):
 
 def record_win(bracket, winner, loser, scores=(3, 0)):
     """Record the ready fixture between two seeds and return its key. `scores` is winner first."""
-    fixture = next(f for f in list_ready_fixtures(bracket) if set(f.slots) == {winner, loser})
+    fixture = next(
+        candidate
+        for candidate in list_ready_fixtures(bracket)
+        if set(candidate.slots) == {winner, loser}
+    )
     record_result(bracket, fixture.spec.key, scores if fixture.slots[0] == winner else scores[::-1])
     return fixture.spec.key
 

@@ -12,20 +12,18 @@ from chalkup.tournaments.engine.types import (
     FINAL_KEY,
     Decision,
     FixtureKey,
-    Placeholder,
     Section,
 )
 from chalkup.tournaments.tests.engine.helpers import (
+    BYE,
     DOUBLE_LIFE,
     KNOCKOUT,
+    PENDING,
     build_bracket,
     list_round_slots,
     play_by_seed,
     record_win,
 )
-
-BYE = Placeholder.BYE
-PENDING = Placeholder.PENDING
 
 
 def build_double_life_final():

@@ -4,17 +4,16 @@ from chalkup.tournaments.engine.advancement import reset_result, withdraw_seeds
 from chalkup.tournaments.engine.seeding import assign_groups
 from chalkup.tournaments.engine.standings import compute_standings
 from chalkup.tournaments.engine.tables import build_group_tables
-from chalkup.tournaments.engine.types import FINAL_KEY, FixtureKey, Placeholder, Section
+from chalkup.tournaments.engine.types import FINAL_KEY, FixtureKey, Section
 from chalkup.tournaments.tests.engine.helpers import (
+    BYE,
     GROUP_CHAMP,
+    PENDING,
     build_bracket,
     list_round_slots,
     play_by_seed,
     record_win,
 )
-
-BYE = Placeholder.BYE
-PENDING = Placeholder.PENDING
 
 
 def build_single_group(*results):
@@ -135,7 +134,9 @@ def test_a_reset_group_result_clears_the_whole_draw():
 
     reset_result(bracket, FixtureKey(Section.GROUP, 1, 0))
 
-    assert not any(f.seeds for f in bracket.fixtures.values() if not f.spec.group_label)
+    assert not any(
+        fixture.seeds for fixture in bracket.fixtures.values() if not fixture.spec.group_label
+    )
 
 
 def test_a_reset_group_result_excludes_a_seed_that_withdrew_after_the_draw():

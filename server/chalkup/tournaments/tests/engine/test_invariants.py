@@ -105,14 +105,20 @@ def test_double_life_has_2n_minus_2_or_2n_minus_1_matches(played_brackets):
 
 def test_everyone_but_the_double_life_champion_loses_exactly_twice(played_brackets):
     for bracket in played_brackets[DOUBLE_LIFE]:
-        losses = Counter(seed for f in list_played_fixtures(bracket) for seed in f.losing_seeds)
+        losses = Counter(
+            seed for fixture in list_played_fixtures(bracket) for seed in fixture.losing_seeds
+        )
 
         assert losses.pop(compute_standings(bracket).champion_seed, 0) < 2
         assert list(losses.values()) == [2] * (bracket.layout.entrant_count - 1)
 
 
 def test_groups_have_three_to_six_players(played_brackets):
-    sizes = {len(seeds) for b in played_brackets[GROUP_CHAMP] for seeds in b.layout.groups.values()}
+    sizes = {
+        len(seeds)
+        for bracket in played_brackets[GROUP_CHAMP]
+        for seeds in bracket.layout.groups.values()
+    }
 
     assert sizes == {3, 4, 5, 6}
 
