@@ -2,6 +2,13 @@ import * as Sentry from '@sentry/react-native';
 
 import { createCrashReporter } from './crashReporter';
 
+// The SDK starts intervals at import and in `init`, and `close` leaves them running. Real ones would
+// keep the Jest worker alive.
+jest.mock('@sentry/react-native', () => {
+  jest.useFakeTimers({ advanceTimers: true });
+  return jest.requireActual('@sentry/react-native');
+});
+
 const DSN = 'https://key@sentry.test/1';
 const FAILED_REQUEST = {
   method: 'DELETE',
