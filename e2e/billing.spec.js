@@ -1,7 +1,8 @@
 import fs from 'node:fs/promises';
 
 import { expect, test } from './support';
-import { openPaywallFromNewMatch, tapButton } from './support/billing';
+import { openPaywallFromNewMatch } from './support/billing';
+import { getButton } from './support/locators';
 
 test('acceptance check 11: a free player’s fourth match opens the Subscription screen', async ({
   openPhone,
@@ -16,9 +17,9 @@ test('acceptance check 11: a free player’s fourth match opens the Subscription
 test('a purchase returns to New match, where the request then succeeds', async ({ openPhone }) => {
   const phone = await openPaywallFromNewMatch(openPhone);
 
-  await tapButton(phone, 'Subscribe to Player');
-  await tapButton(phone, 'Grant');
-  await tapButton(phone, 'Send request');
+  await getButton(phone, 'Subscribe to Player').tap();
+  await getButton(phone, 'Grant').tap();
+  await getButton(phone, 'Send request').tap();
 
   await expect(phone.getByRole('button', { name: 'Cancel request' })).toBeVisible();
 });
@@ -32,8 +33,8 @@ for (const [outcome, message] of [
     const player = await api.createPlayer({ plan: 'free' });
     const phone = await openPhone(player, { path: '/subscription' });
 
-    await tapButton(phone, 'Subscribe to Player');
-    await tapButton(phone, outcome);
+    await getButton(phone, 'Subscribe to Player').tap();
+    await getButton(phone, outcome).tap();
 
     await expect(phone.getByText(message)).toBeVisible();
     expect((await api.request(player, 'GET', '/profile')).plan).toBe('free');
@@ -55,15 +56,15 @@ test('an admin who buys Club exports the standings for Excel', async ({ api, ope
   const [playerA, playerB] = players;
   await api.createMatch({ group, playerA, playerB, state: 'confirmed' });
   const phone = await openPhone(playerA, { path: `/groups/${group.id}/leaderboard` });
-  await tapButton(phone, 'Export standings');
-  await tapButton(phone, 'Switch to Club');
-  await tapButton(phone, 'Grant');
+  await getButton(phone, 'Export standings').tap();
+  await getButton(phone, 'Switch to Club').tap();
+  await getButton(phone, 'Grant').tap();
   // The toast covers the header until it is dismissed.
   await phone.getByText('You’re on the Club plan').tap();
 
   const [download] = await Promise.all([
     phone.waitForEvent('download'),
-    tapButton(phone, 'Export standings'),
+    getButton(phone, 'Export standings').tap(),
   ]);
 
   expect(download.suggestedFilename()).toMatch(/^thursday-pool-race-to-3-.+\.csv$/);

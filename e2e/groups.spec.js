@@ -1,16 +1,11 @@
-import { expect, receiveSignInCode, test } from './support';
+import { expect, test } from './support';
+import { signUp } from './support/signUp';
 
 test('acceptance check 1: a new player creates a group, and Home lists its code and their admin role', async ({
-  api,
   openPhone,
 }) => {
-  const email = api.createEmail();
   const phone = await openPhone(null);
-  await phone.getByRole('textbox', { name: 'E-mail address' }).fill(email);
-  await phone.getByRole('button', { name: 'Send code' }).tap();
-  await phone.getByRole('textbox', { name: '6-digit code' }).fill(await receiveSignInCode(email));
-  await phone.getByRole('textbox', { name: 'Display name' }).fill('Sam Carter');
-  await phone.getByRole('button', { name: 'Continue' }).tap();
+  await signUp(phone, 'Sam Carter');
 
   await phone.getByRole('button', { name: 'Create group' }).tap();
   await phone.getByRole('textbox', { name: 'Group name' }).fill('Thursday Pool');

@@ -1,5 +1,6 @@
-import { expect, receiveSignInCode, test } from './support';
-import { getButton } from './support/scoreboard';
+import { expect, test } from './support';
+import { getButton } from './support/locators';
+import { signUp } from './support/signUp';
 
 const getMembersPath = (group) => `/groups/${group.id}/members`;
 
@@ -96,14 +97,10 @@ test('a regenerated code replaces the old one', async ({ api, openPhone }) => {
 
 test('a join link survives signing in and choosing a name', async ({ api, openPhone }) => {
   const group = await api.createGroup(await api.createPlayer());
-  const email = api.createEmail();
   const phone = await openPhone(null, { path: `/join/${group.join_code}` });
 
-  await phone.getByRole('textbox', { name: 'E-mail address' }).fill(email);
-  await tapButtons(phone, 'Send code');
-  await phone.getByRole('textbox', { name: '6-digit code' }).fill(await receiveSignInCode(email));
-  await phone.getByRole('textbox', { name: 'Display name' }).fill('Priya Shah');
-  await tapButtons(phone, 'Continue', 'Join group');
+  await signUp(phone, 'Priya Shah');
+  await tapButtons(phone, 'Join group');
 
   await expect(phone.getByRole('heading', { name: 'Thursday Pool' })).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { expect, test } from './support';
-import { createMatchInGroup, getButton } from './support/scoreboard';
+import { getButton } from './support/locators';
+import { createMatchInGroup } from './support/matches';
 import { createClub, inviteToTournament } from './support/tournaments';
 
 const createRequest = () => createMatchInGroup(() => ({ state: 'pending_start' }));

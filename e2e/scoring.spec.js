@@ -1,5 +1,7 @@
 import { expect, goOffline, goOnline, test } from './support';
-import { createMatchInGroup, expectRackCount, getButton, scoreRack } from './support/scoreboard';
+import { getButton } from './support/locators';
+import { createMatchInGroup } from './support/matches';
+import { expectRackCount, scoreRack } from './support/scoreboard';
 
 const listWinnerIds = (match) => match.racks.map((rack) => rack.winner_id);
 

@@ -1,5 +1,6 @@
 import { expect, test } from './support';
-import { createMatchInGroup, getButton } from './support/scoreboard';
+import { getButton } from './support/locators';
+import { createMatchInGroup } from './support/matches';
 
 test('a new display name reaches the other members', async ({ api, openPhone }) => {
   const { group, players } = await api.createGroupWithPlayers();

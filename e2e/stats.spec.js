@@ -1,5 +1,7 @@
 import { expect, test } from './support';
-import { createMatchInGroup, getButton, scoreRack } from './support/scoreboard';
+import { getButton } from './support/locators';
+import { createMatchInGroup } from './support/matches';
+import { scoreRack } from './support/scoreboard';
 
 /** Finds the leaderboard row whose label, after the rank, starts with `text`. */
 const getRow = (phone, text) =>

@@ -1,9 +1,9 @@
 import { expect, test } from './support';
-import { getButton, scoreRack } from './support/scoreboard';
+import { expectText, getButton } from './support/locators';
+import { scoreRack } from './support/scoreboard';
 import {
   acceptInvitations,
   createClub,
-  expectText,
   getFixture,
   getFixturePlayers,
   inviteToTournament,

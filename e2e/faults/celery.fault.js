@@ -1,7 +1,7 @@
 import { FAILURE_MODES, expect, test } from './support';
 import { api } from '../support';
 import { makeConfirmationOverdue } from './support/matches';
-import { createMatchInGroup } from '../support/scoreboard';
+import { createMatchInGroup } from '../support/matches';
 
 const createFinishedMatch = () => createMatchInGroup(() => ({ state: 'awaiting_confirm' }));
 

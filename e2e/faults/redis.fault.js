@@ -1,7 +1,9 @@
 import { FAILURE_MODES, expect, test } from './support';
 import { createRaceTo9, startMatchOnTwoPhones } from './support/matches';
 import { API_PORT } from '../support/environment';
-import { createMatchInGroup, expectRackCount, getButton, scoreRack } from '../support/scoreboard';
+import { getButton } from '../support/locators';
+import { createMatchInGroup } from '../support/matches';
+import { expectRackCount, scoreRack } from '../support/scoreboard';
 import { openSocket } from '../support/socket';
 
 const MATCH_COUNT = 20;

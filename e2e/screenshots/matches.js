@@ -1,11 +1,7 @@
-import { capture, expect, goOffline, goOnline, test } from '../support';
-import {
-  createMatchInGroup,
-  expectRackCount,
-  getButton,
-  getScoreHalf,
-  scoreRack,
-} from '../support/scoreboard';
+import { capture, captureText, expect, goOffline, goOnline, test } from '../support';
+import { getButton } from '../support/locators';
+import { createMatchInGroup } from '../support/matches';
+import { expectRackCount, getScoreHalf, scoreRack } from '../support/scoreboard';
 
 const getRaceToFive = ({ sam, priya }) => ({
   format: 'r5',
@@ -17,11 +13,6 @@ const getRaceToFive = ({ sam, priya }) => ({
     sam,
   ],
 });
-
-async function captureText(phone, text, name) {
-  await expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await capture(phone, name);
-}
 
 test('New match and the request', async ({ api, openPhone }) => {
   const names = ['Sam Carter', 'Priya Shah', 'Mia Wong', 'Tom Reid', 'Jo Evans'];

@@ -1,5 +1,5 @@
 import { capture, expect, runManagementCommand, test } from '../support';
-import { getButton } from '../support/scoreboard';
+import { getButton } from '../support/locators';
 
 async function openMembers({ api, openPhone }, email) {
   const player = await api.signIn(email);

@@ -1,6 +1,6 @@
 import { capture, expect, test } from '../support';
 import { API_URL } from '../support/environment';
-import { getButton } from '../support/scoreboard';
+import { getButton } from '../support/locators';
 import { createClub, inviteToTournament } from '../support/tournaments';
 
 test('Notifications of every type', async ({ api, openPhone }) => {

@@ -1,8 +1,8 @@
 // The loading, error and offline states of each screen that shows one route's response.
 import { capture, expect, goOffline, test } from '../support';
 import { API_URL } from '../support/environment';
-import { getButton } from '../support/scoreboard';
-import { createClub, expectText, startTournament } from '../support/tournaments';
+import { expectText, getButton } from '../support/locators';
+import { createClub, startTournament } from '../support/tournaments';
 
 const SCREENS = [
   { name: 'matches', path: '/groups/GROUP', route: '/groups/*/matches*' },

@@ -1,6 +1,8 @@
 import { capture, expect, goOffline, test } from '../support';
 import { API_URL } from '../support/environment';
-import { createMatchInGroup, getButton, scoreRack } from '../support/scoreboard';
+import { getButton } from '../support/locators';
+import { createMatchInGroup } from '../support/matches';
+import { scoreRack } from '../support/scoreboard';
 
 test('Settings', async ({ api, openPhone }) => {
   const phone = await openPhone(await api.signIn('sam@example.com'), { path: '/settings' });

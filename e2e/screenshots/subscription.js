@@ -1,5 +1,6 @@
 import { capture, expect, goOffline, test } from '../support';
-import { openPaywallFromNewMatch, tapButton } from '../support/billing';
+import { openPaywallFromNewMatch } from '../support/billing';
+import { getButton } from '../support/locators';
 
 test('paywall', async ({ openPhone }) => {
   const phone = await openPaywallFromNewMatch(openPhone);
@@ -13,8 +14,8 @@ test('paywall', async ({ openPhone }) => {
     ['Refuse', 'refused'],
     ['Leave pending', 'pending'],
   ]) {
-    await tapButton(phone, 'Subscribe to Player');
-    await tapButton(phone, outcome);
+    await getButton(phone, 'Subscribe to Player').tap();
+    await getButton(phone, outcome).tap();
     await expect(phone.getByText('Test store')).toBeHidden();
     await capture(phone, `subscription-${name}`);
   }
@@ -40,7 +41,7 @@ test('current plan', async ({ api, openPhone }) => {
 test('export paywall', async ({ api, openPhone }) => {
   const { group, players } = await api.createGroupWithPlayers();
   const phone = await openPhone(players[0], { path: `/groups/${group.id}/leaderboard` });
-  await tapButton(phone, 'Export standings');
+  await getButton(phone, 'Export standings').tap();
   await expect(phone.getByText('Export your standings')).toBeVisible();
   await capture(phone, 'subscription-export');
 });

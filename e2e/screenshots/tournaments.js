@@ -1,9 +1,8 @@
-import { api, capture, expect, test } from '../support';
-import { getButton } from '../support/scoreboard';
+import { api, capture, captureText, expect, test } from '../support';
+import { expectText, getButton } from '../support/locators';
 import {
   acceptInvitations,
   createClub,
-  expectText,
   getFixturePlayers,
   getTournament,
   listReadyFixtures,
@@ -18,11 +17,6 @@ const ENTRANT_COUNTS_BY_TYPE = {
   double_life: [4, 7, 32],
   group_champ: [6, 11, 64],
 };
-
-async function captureText(phone, text, name) {
-  await expectText(phone, text);
-  await capture(phone, name);
-}
 
 async function captureTabs(phone, name) {
   await capture(phone, name);

@@ -1,10 +1,7 @@
 import { api } from './api';
+import { getButton } from './locators';
 
 const FREE_MATCH_COUNT = 3;
-
-export function tapButton(phone, name) {
-  return phone.getByRole('button', { name, exact: true }).tap();
-}
 
 /** Returns the phone of a free player who has no match left and has just requested one. */
 export async function openPaywallFromNewMatch(openPhone) {
@@ -16,8 +13,8 @@ export async function openPaywallFromNewMatch(openPhone) {
   }
 
   const phone = await openPhone(playerA, { path: `/groups/${group.id}` });
-  await tapButton(phone, 'New match');
-  await tapButton(phone, 'Priya Shah');
-  await tapButton(phone, 'Send request');
+  await getButton(phone, 'New match').tap();
+  await getButton(phone, 'Priya Shah').tap();
+  await getButton(phone, 'Send request').tap();
   return phone;
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 import { BUILD_DIRECTORY } from './environment';
+import { expectText } from './locators';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const WIDTH_SUFFIX = process.env.SCREENSHOT_WIDTH ? `-${process.env.SCREENSHOT_WIDTH}` : '';
@@ -16,6 +17,12 @@ export async function capture(phone, name) {
     const outputPath = path.join(OUTPUT_DIRECTORY, `${name}${WIDTH_SUFFIX}-${colorScheme}.png`);
     fs.writeFileSync(outputPath, await takeStableScreenshot(phone));
   }
+}
+
+/** Waits for `text`, and then captures the screen. */
+export async function captureText(phone, text, name) {
+  await expectText(phone, text);
+  await capture(phone, name);
 }
 
 async function takeStableScreenshot(phone) {

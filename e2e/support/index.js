@@ -3,7 +3,7 @@ import { test as baseTest, expect } from '@playwright/test';
 import { api } from './api';
 import { createStorageState, emulatePhone } from './phone';
 
-export { capture } from './capture';
+export { capture, captureText } from './capture';
 export { receiveEmail, receiveSignInCode } from './mailbox';
 export { runManagementCommand } from './management';
 export { goOffline, goOnline } from './phone';

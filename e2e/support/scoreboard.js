@@ -1,8 +1,6 @@
 import { expect } from '@playwright/test';
 
-import { api } from './api';
-
-export const getButton = (phone, name) => phone.getByRole('button', { name, exact: true });
+import { getButton } from './locators';
 
 export function getScoreHalf(phone, player) {
   return phone.getByRole('button', { name: new RegExp(`^${player.display_name}, \\d racks?$`) });
@@ -22,20 +20,4 @@ export async function scoreRack(phone, winner, optionLabel = 'Won rack') {
   if (await acknowledgement.isVisible()) await acknowledgement.tap();
   await option.tap();
   await expect(option).toBeHidden();
-}
-
-/**
- * Creates a group that Mia owns, with a match between Sam and Priya. `getOptions({sam, priya})`
- * returns the other options of `api.createMatch`.
- */
-export async function createMatchInGroup(getOptions = () => ({})) {
-  const { group, players } = await api.createGroupWithPlayers([
-    'Mia Wong',
-    'Sam Carter',
-    'Priya Shah',
-  ]);
-  const [mia, sam, priya] = players;
-  const options = { group, playerA: sam, playerB: priya, ...getOptions({ sam, priya }) };
-  const match = await api.createMatch(options);
-  return { group, mia, sam, priya, match, path: `/matches/${match.id}` };
 }

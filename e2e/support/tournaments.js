@@ -1,5 +1,4 @@
 // Arranges tournaments over HTTP. Entrants are seeded in the order of `players`.
-import { expect } from '@playwright/test';
 
 import { api } from './api';
 
@@ -97,8 +96,4 @@ export async function playFixture(club, fixture, { isUpset = false, loserScore =
 /** Returns the fixture on `phone` whose label starts with `label`: "Final: You v Mia Wong". */
 export function getFixture(phone, label) {
   return phone.getByLabel(new RegExp(`^${label}`)).filter({ visible: true });
-}
-
-export function expectText(phone, text) {
-  return expect(phone.getByText(text).filter({ visible: true }).first()).toBeVisible();
 }

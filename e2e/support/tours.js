@@ -1,14 +1,9 @@
 // Each tour opens the main screens, sheets and dialogs of one area, with the longest names that the
 // app accepts, and calls `inspect(phone, screenName)` on each.
 import { api } from './api';
-import { getButton, getScoreHalf } from './scoreboard';
-import {
-  expectText,
-  inviteToTournament,
-  listReadyFixtures,
-  playFixture,
-  startTournament,
-} from './tournaments';
+import { expectText, getButton } from './locators';
+import { getScoreHalf } from './scoreboard';
+import { inviteToTournament, listReadyFixtures, playFixture, startTournament } from './tournaments';
 
 const GROUP_NAME = 'The Hammersmith & Wandsworth Pool League';
 const PLAYER_NAMES = [

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { api, expect, runManagementCommand } from '../../support';
-import { createMatchInGroup, expectRackCount, scoreRack } from '../../support/scoreboard';
+import { createMatchInGroup } from '../../support/matches';
+import { expectRackCount, scoreRack } from '../../support/scoreboard';
 
 const BACKDATE_SCRIPT = `
 from datetime import timedelta
