@@ -45,7 +45,7 @@ describe('the profile socket', () => {
 
     await advanceTime(LIST_POLLING_INTERVAL_MS + 1);
 
-    expect(screen.queryByText('Offline')).toBeNull();
+    expect(screen.queryByText('Offline – scoring paused')).toBeNull();
   });
 
   test('is not needed for a request to arrive', async () => {

@@ -66,8 +66,8 @@ export async function createQueueHarness({ target = 3 } = {}) {
     getRacks,
     getQueue: () => useMatchStore.getState().queues[MATCH_ID] ?? EMPTY_QUEUE,
     setConnected: (isConnected) => useNetworkStore.setState({ isConnected }),
-    tapRack: (winner, kind = 'normal') =>
-      enqueueRack(MATCH_ID, { winnerId: winner.id, kind, seq: getRacks().length + 1 }),
+    tapRack: (winner) =>
+      enqueueRack(MATCH_ID, { winnerId: winner.id, kind: 'normal', seq: getRacks().length + 1 }),
     tapUndo: () => enqueueUndo(MATCH_ID, getRacks().at(-1).client_id),
     waitForRetries: () =>
       jest.advanceTimersByTimeAsync((faults.length + 2) * LONGEST_RETRY_DELAY_MS),

@@ -75,7 +75,22 @@ export async function emitFrame(path, type, data) {
   await advanceTime(1);
 }
 
-export async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', { name }));
+export const getButton = (name) => screen.getByRole('button', { name });
+
+async function pressElement(element) {
+  fireEvent.press(element);
   await advanceTime(1);
+}
+
+export function pressControl(role, name) {
+  return pressElement(screen.getByRole(role, { name }));
+}
+
+export function pressButton(name) {
+  return pressElement(getButton(name));
+}
+
+/** Presses the last button named `name`, which is the dialog's if the screen has one too. */
+export function pressLastButton(name) {
+  return pressElement(screen.getAllByRole('button', { name }).at(-1));
 }

@@ -2,11 +2,11 @@ import { buildMember, PRIYA, SAM } from './fixtures';
 
 export const MIA = { id: 'mia', display_name: 'Mia Wong' };
 export const LEO = { id: 'leo', display_name: 'Leo Park' };
-export const PLAYERS = [SAM, PRIYA, MIA, LEO];
+const PLAYERS = [SAM, PRIYA, MIA, LEO];
 export const MEMBERS = PLAYERS.map((player) => buildMember(player));
 
 /** `occupant` is a player, or the label of a pending slot. */
-export function buildSlot(occupant) {
+function buildSlot(occupant) {
   const isPlayer = typeof occupant !== 'string';
   return {
     state: isPlayer ? 'player' : 'pending',

@@ -1,5 +1,5 @@
-import { useMatchQueue } from './useDisplayedMatch';
 import { useIsSlow } from './useIsSlow';
+import { useMatchQueue } from './useMatchQueue';
 import { useIsOffline } from '../stores/networkStore';
 
 /**

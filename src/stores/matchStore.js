@@ -107,6 +107,11 @@ export function commitMatchState(updateState) {
   });
 }
 
+/** Returns `match`, or the store's snapshot of it if that has a later revision. */
+export function selectLatestMatch({ snapshots }, match) {
+  return snapshots[match.id]?.revision > match.revision ? snapshots[match.id] : match;
+}
+
 /** Returns the racks on screen: the snapshot's, with the queue replayed over them. */
 export function getDisplayedRacks({ profileId, snapshots, queues }, matchId) {
   const { operations } = queues[matchId] ?? EMPTY_QUEUE;

@@ -108,7 +108,7 @@ test('a refusal stops the queue and keeps every operation', async () => {
   expect(httpMock.history.post).toHaveLength(1);
 });
 
-test('a ticked rack is resent without its number', async () => {
+test('a checked rack is resent without its number', async () => {
   recordRemoteRack(PRIYA);
   await phone.tapRack(SAM);
   await phone.waitForRetries();

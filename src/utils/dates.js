@@ -4,7 +4,8 @@ import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 
 /** Returns, for example, "20 min ago", "Yesterday" or "3 Nov". */
-export function formatTimeAgo(timestamp, now = new Date()) {
+export function formatTimeAgo(timestamp) {
+  const now = new Date();
   const minuteCount = differenceInMinutes(now, timestamp);
   const dayCount = differenceInCalendarDays(now, timestamp);
   if (minuteCount < 1) return 'Just now';

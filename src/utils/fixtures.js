@@ -1,9 +1,6 @@
-const STATUS_BY_MATCH_STATE = {
-  live: { label: 'LIVE', tone: 'success', hasDot: true },
-  awaiting_confirm: { label: 'To confirm', tone: 'highlight' },
-  disputed: { label: 'Disputed', tone: 'danger' },
-  void: { label: 'Void' },
-};
+import { CHIP_BY_ENDED_MATCH_STATE, LIVE_MATCH_CHIP } from '../config/matchChips';
+
+const STATUS_BY_MATCH_STATE = { live: LIVE_MATCH_CHIP, ...CHIP_BY_ENDED_MATCH_STATE };
 const SCORED_MATCH_STATES = ['live', 'awaiting_confirm', 'disputed', 'confirmed'];
 
 /** Returns the props of the fixture's status chip, or null if it needs none. */
@@ -22,7 +19,6 @@ export function getFixtureSides(fixture, match, profileId) {
     const isViewer = slot.profile_id === profileId;
     const isWinner = isPlayer && slot.profile_id === fixture.winner_id;
     return {
-      key,
       id: slot.profile_id,
       name: isViewer ? 'You' : slot.label,
       seed: slot.seed,

@@ -1,7 +1,7 @@
 import { describeNotification } from './notifications';
 import { buildMatch, buildNotification, buildRack, PRIYA, SAM } from '../../test/fixtures';
+import { MIA } from '../../test/tournamentFixtures';
 
-const MIA = { id: 'mia', display_name: 'Mia Wong' };
 const FORMER_MEMBER = { ...PRIYA, display_name: 'Former member', is_member: false };
 const LOST_MATCH = buildMatch({ racks: [1, 2, 3].map((seq) => buildRack(seq, PRIYA)) });
 

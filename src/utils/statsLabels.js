@@ -1,13 +1,7 @@
-import { formatCount } from './text';
+import { formatCount, formatOrdinal } from './text';
 import { DIVISIONS, EVENT_STATS } from '../config/stats';
 
 const NO_BREAK_SPACE = '\u00a0';
-const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
-
-export function formatOrdinal(rank) {
-  const isTeen = Math.floor((rank % 100) / 10) === 1;
-  return `${rank}${(!isTeen && ORDINAL_SUFFIXES[rank % 10]) || 'th'}`;
-}
 
 export function getWinPercent({ played, won }) {
   return (100 * won) / played;

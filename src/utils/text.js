@@ -1,6 +1,13 @@
+const ORDINAL_SUFFIXES = ['th', 'st', 'nd', 'rd'];
+
 /** Returns, for example, "1 rack" or "2 racks". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function formatOrdinal(rank) {
+  const isTeen = Math.floor((rank % 100) / 10) === 1;
+  return `${rank}${(!isTeen && ORDINAL_SUFFIXES[rank % 10]) || 'th'}`;
 }
 
 /** Joins the details that are present, for example into "Race to 5 · 2 lives left". */

@@ -1,14 +1,7 @@
 import { describePairing, getFixtureResult } from './fixtures';
-import { formatCount, joinDetails } from './text';
+import { formatCount, formatOrdinal, joinDetails } from './text';
 import { FORMATS } from '../config/formats';
 import { TOURNAMENT_TYPES } from '../config/tournaments';
-
-const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
-
-export function formatOrdinal(number) {
-  const isTeen = Math.floor(number / 10) % 10 === 1;
-  return `${number}${(!isTeen && ORDINAL_SUFFIXES[number % 10]) || 'th'}`;
-}
 
 /** Returns, for example, "Double-Life · Race to 5". */
 export function describeSetup({ type, format }) {

@@ -1,4 +1,4 @@
-import { describeNextStep, describeWinningResult, formatOrdinal } from './tournamentLabels';
+import { describeNextStep, describeWinningResult } from './tournamentLabels';
 import { SAM } from '../../test/fixtures';
 import {
   buildFinal,
@@ -44,12 +44,6 @@ test('a Double-Life entrant is told their lives', () => {
 
 test('a shared rank is joint', () => {
   expect(describeStep('eliminated', { final_rank: 3 }).title).toBe('You finished joint 3rd');
-});
-
-test('ordinals follow English', () => {
-  const ordinals = [1, 2, 3, 4, 11, 13, 21, 33].map(formatOrdinal);
-
-  expect(ordinals.join(' ')).toBe('1st 2nd 3rd 4th 11th 13th 21st 33rd');
 });
 
 test.each([

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { FORMATS } from '../../config/formats';
+import { CHIP_BY_ENDED_MATCH_STATE } from '../../config/matchChips';
 import { SPECIAL_EVENTS } from '../../config/specialEvents';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
 import { formatTimeAgo } from '../../utils/dates';
@@ -13,12 +14,6 @@ import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
 import { Fill, Row } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
-
-const CHIP_BY_STATE = {
-  awaiting_confirm: { label: 'To confirm', tone: 'highlight' },
-  disputed: { label: 'Disputed', tone: 'danger' },
-  void: { label: 'Void' },
-};
 
 function listSpecialEvents(match) {
   const kinds = [...match.racks.map((rack) => rack.kind), match.by_default && 'default'];
@@ -34,7 +29,7 @@ export function MatchRow({ match: listedMatch, note, index, count }) {
   const [first, second] = getSidesFrom(match, match.winner_id);
   const verb = match.winner_id ? 'beat' : 'v';
   const score = `${first.score}–${second.score}`;
-  const chip = CHIP_BY_STATE[match.state];
+  const chip = CHIP_BY_ENDED_MATCH_STATE[match.state];
   const events = listSpecialEvents(match);
   const details = joinDetails(
     match.tournament_name || FORMATS[match.format].label,

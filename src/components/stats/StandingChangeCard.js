@@ -5,6 +5,7 @@ import { useStandingChanges } from '../../hooks/queries/stats';
 import { saveLeaderboardSelection } from '../../hooks/useLeaderboardSelection';
 import { useProfileId } from '../../stores/authStore';
 import { describeStanding, describeStandingChange } from '../../utils/statsLabels';
+import { joinDetails } from '../../utils/text';
 import { AppText } from '../ui/AppText';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
@@ -32,7 +33,7 @@ export function StandingChangeCard({ match }) {
   const change = changesQuery.data.find((item) => item.profile_id === profileId);
   if (!change) return null;
   const { title, icon, tone } = describeStandingChange(change);
-  const standing = `${describeStanding(change)} · ${FORMATS[match.format].label}`;
+  const standing = joinDetails(describeStanding(change), FORMATS[match.format].label);
 
   function openLeaderboard() {
     saveLeaderboardSelection(match.group_id, { format: match.format, division: change.division });

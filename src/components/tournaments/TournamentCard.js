@@ -6,13 +6,8 @@ import { ProgressBar } from './ProgressBar';
 import { TypeDiagram } from './TypeDiagram';
 import { spacing } from '../../styles/tokens';
 import { formatTimeAgo } from '../../utils/dates';
-import { formatCount, joinDetails } from '../../utils/text';
-import {
-  describeAnswers,
-  describeProgress,
-  describeSetup,
-  formatOrdinal,
-} from '../../utils/tournamentLabels';
+import { formatCount, formatOrdinal, joinDetails } from '../../utils/text';
+import { describeAnswers, describeProgress, describeSetup } from '../../utils/tournamentLabels';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';

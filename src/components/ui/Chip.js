@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { LIVE_MATCH_CHIP } from '../../config/matchChips';
 import { useTheme } from '../../hooks/useTheme';
 import { getTint } from '../../styles/themes';
 import { radii, spacing } from '../../styles/tokens';
@@ -27,7 +28,7 @@ export function Chip({ label, tone = 'secondaryText', icon, hasDot = false }) {
 }
 
 export function LiveChip() {
-  return <Chip label="LIVE" tone="success" hasDot />;
+  return <Chip {...LIVE_MATCH_CHIP} />;
 }
 
 const styles = StyleSheet.create({

@@ -64,7 +64,6 @@ const GLYPH_BY_NAME = {
   undo: 'undo',
   unlimited: 'infinity',
   void: 'cancel',
-  watch: 'eye-outline',
   whitewash: 'broom',
 };
 

@@ -43,7 +43,7 @@ export function ScreenList({ header, empty, pagedQuery, onRefresh, ...props }) {
         ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
         ListEmptyComponent={empty}
         ListFooterComponent={
-          pagedQuery?.hasNextPage && <NextPageFooter query={pagedQuery} onRetry={loadNextPage} />
+          pagedQuery?.hasNextPage && <NextPageFooter query={pagedQuery} onLoadMore={loadNextPage} />
         }
         onEndReached={loadNextPage}
         refreshControl={useRefreshControl(onRefresh)}
@@ -57,13 +57,13 @@ export function ScreenList({ header, empty, pagedQuery, onRefresh, ...props }) {
   );
 }
 
-function NextPageFooter({ query, onRetry }) {
+function NextPageFooter({ query, onLoadMore }) {
   return (
     <View style={styles.footer}>
       {query.isFetchingNextPage ? (
         <Skeleton heights={[52]} />
       ) : (
-        <Button label="Show more" variant="secondary" onPress={onRetry} />
+        <Button label="Show more" variant="secondary" onPress={onLoadMore} />
       )}
     </View>
   );

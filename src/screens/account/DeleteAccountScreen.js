@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { SettingsRows } from './SettingsRows';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { FormIntro } from '../../components/ui/FormIntro';
+import { IconRows } from '../../components/ui/IconRows';
 import { MutationDialog } from '../../components/ui/MutationDialog';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { useDeleteAccount, useProfile } from '../../hooks/queries/profile';
@@ -66,7 +66,7 @@ export function DeleteAccountScreen({ navigation }) {
             />
           </Banner>
         )}
-        <SettingsRows rows={CONSEQUENCE_ROWS} />
+        <IconRows rows={CONSEQUENCE_ROWS} />
       </ScreenContent>
       {isDialogOpen && <ConfirmDeletionDialog onClose={() => setIsDialogOpen(false)} />}
     </Screen>

@@ -1,8 +1,14 @@
-import { SettingsRows } from './SettingsRows';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
+import { IconRows } from '../../components/ui/IconRows';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { SPECIAL_EVENTS } from '../../config/specialEvents';
+import {
+  DIVISION_WINDOW_SIZE,
+  MIN_PRO_MATCH_COUNT,
+  PROMOTION_PERCENT,
+  RELEGATION_PERCENT,
+} from '../../config/stats';
 
 const EXPLANATION_BY_EVENT = {
   golden_break: 'The black goes down on the break and wins the rack. Credited to the winner.',
@@ -30,8 +36,7 @@ const FORMAT_ROWS = [
     icon: 'leaderboard',
     tone: 'success',
     title: 'Pro and Amateur',
-    subtitle:
-      'Each format has its own table. You turn Pro with 10 matches played and 60% of your last 20 won, and drop back below 50%.',
+    subtitle: `Each format has its own table. You turn Pro with ${MIN_PRO_MATCH_COUNT} matches played and ${PROMOTION_PERCENT}% of your last ${DIVISION_WINDOW_SIZE} won, and drop back below ${RELEGATION_PERCENT}%.`,
   },
 ];
 
@@ -47,9 +52,9 @@ export function GuideScreen() {
           />
         </HeroCard>
         <SectionTitle>Special events</SectionTitle>
-        <SettingsRows rows={EVENT_ROWS} />
+        <IconRows rows={EVENT_ROWS} />
         <SectionTitle>Formats</SectionTitle>
-        <SettingsRows rows={FORMAT_ROWS} />
+        <IconRows rows={FORMAT_ROWS} />
       </ScreenContent>
     </Screen>
   );

@@ -2,12 +2,12 @@ import Constants from 'expo-constants';
 import { useState } from 'react';
 import { Linking } from 'react-native';
 
-import { SettingsRows } from './SettingsRows';
 import { SignOutDialog } from './SignOutDialog';
 import { DisplayNameField } from '../../components/account/DisplayNameField';
 import { FormDialog } from '../../components/ui/FormDialog';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
 import { Hint } from '../../components/ui/Hint';
+import { IconRows } from '../../components/ui/IconRows';
 import { Fill, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
@@ -77,8 +77,8 @@ export function SettingsScreen({ navigation }) {
           onChange={(value) => updatePreferences({ themeMode: value })}
         />
         <SectionTitle>About</SectionTitle>
-        <SettingsRows rows={helpRows} />
-        <SettingsRows rows={exitRows} />
+        <IconRows rows={helpRows} />
+        <IconRows rows={exitRows} />
         <Hint>Chalkup {Constants.expoConfig?.version}</Hint>
       </ScreenContent>
       {isSignOutOpen && <SignOutDialog onClose={() => setIsSignOutOpen(false)} />}
@@ -116,7 +116,7 @@ function ProfileSection({ profile, navigation }) {
           </Fill>
         </Row>
       </HeroCard>
-      <SettingsRows rows={rows} />
+      <IconRows rows={rows} />
       {isNameOpen && (
         <FormDialog
           title="Change your name"

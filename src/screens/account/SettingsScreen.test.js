@@ -3,7 +3,13 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 
 import { buildMatch, buildProfile, SAM } from '../../../test/fixtures';
-import { advanceTime, renderApp, server } from '../../../test/renderApp';
+import {
+  advanceTime,
+  pressControl,
+  pressLastButton,
+  renderApp,
+  server,
+} from '../../../test/renderApp';
 import { useAuthStore } from '../../stores/authStore';
 import { enqueueRack } from '../../stores/rackQueue';
 
@@ -11,11 +17,6 @@ jest.mock('../../config/environment', () => ({
   ...jest.requireActual('../../config/environment'),
   LEGAL_LINKS: [{ label: 'Privacy policy', url: 'https://example.com/privacy' }],
 }));
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getAllByRole(role, { name }).at(-1));
-  await advanceTime(1);
-}
 
 async function renderWithUnsentRack() {
   server.onGet('/profile/open-matches').reply(200, [buildMatch()]);
@@ -35,17 +36,17 @@ test('a free plan shows the matches that are left', async () => {
 test('a legal link opens its configured address', async () => {
   await renderApp({ path: 'settings' });
 
-  await pressControl('Privacy policy', 'link');
+  await pressControl('link', 'Privacy policy');
 
   expect(Linking.openURL).toHaveBeenCalledWith('https://example.com/privacy');
 });
 
 test('a name that is too short is refused beside its field', async () => {
   await renderApp({ path: 'settings' });
-  await pressControl(/^Display name/);
+  await pressLastButton(/^Display name/);
 
   fireEvent.changeText(screen.getByLabelText('Display name'), ' S ');
-  await pressControl('Save');
+  await pressLastButton('Save');
 
   expect(screen.getByText('Use 2 to 24 characters.')).toBeOnTheScreen();
 });
@@ -53,7 +54,7 @@ test('a name that is too short is refused beside its field', async () => {
 test('signing out warns about an unsent rack', async () => {
   await renderWithUnsentRack();
 
-  await pressControl('Sign out');
+  await pressLastButton('Sign out');
 
   expect(screen.getByText('1 rack not sent yet')).toBeOnTheScreen();
 });
@@ -61,8 +62,8 @@ test('signing out warns about an unsent rack', async () => {
 test('signing out erases the stored groups and matches', async () => {
   await renderWithUnsentRack();
 
-  await pressControl('Sign out');
-  await pressControl('Sign out anyway');
+  await pressLastButton('Sign out');
+  await pressLastButton('Sign out anyway');
   await advanceTime(2000);
 
   const storedEntries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
@@ -74,7 +75,7 @@ test('deletion warns that a subscription keeps renewing', async () => {
   server.onGet('/profile').reply(200, buildProfile({ subscription }));
   await renderApp({ path: 'settings' });
 
-  await pressControl('Delete account');
+  await pressLastButton('Delete account');
 
   expect(screen.getByText('Your subscription keeps renewing')).toBeOnTheScreen();
 });
@@ -83,9 +84,9 @@ test('a failed deletion shows its error and keeps the session', async () => {
   server.onDelete('/profile').networkError();
   await renderApp({ path: 'settings' });
 
-  await pressControl('Delete account');
-  await pressControl('Delete my account');
-  await pressControl('Delete for good');
+  await pressLastButton('Delete account');
+  await pressLastButton('Delete my account');
+  await pressLastButton('Delete for good');
 
   expect(await screen.findByText(/^Can’t reach Chalkup/)).toBeOnTheScreen();
   expect(useAuthStore.getState().token).not.toBeNull();

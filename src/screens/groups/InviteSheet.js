@@ -13,8 +13,8 @@ import { lightTheme } from '../../styles/themes';
 import { radii, spacing } from '../../styles/tokens';
 import { buildInviteMessage, buildJoinLink } from '../../utils/invites';
 
-// Scanners expect dark modules on a light ground, so the QR code ignores the theme.
-const { text: MODULE_COLOR, surface: GROUND_COLOR } = lightTheme.colors;
+// Scanners expect dark modules on a light background, so the QR code ignores the theme.
+const { text: MODULE_COLOR, surface: BACKGROUND_COLOR } = lightTheme.colors;
 
 export function InviteSheet({ group, onClose }) {
   async function copyCode() {
@@ -36,7 +36,7 @@ export function InviteSheet({ group, onClose }) {
             value={buildJoinLink(group.join_code)}
             size={156}
             color={MODULE_COLOR}
-            backgroundColor={GROUND_COLOR}
+            backgroundColor={BACKGROUND_COLOR}
           />
         </View>
         <JoinCode code={group.join_code} size={40} align="center" />
@@ -52,5 +52,5 @@ export function InviteSheet({ group, onClose }) {
 
 const styles = StyleSheet.create({
   card: { alignItems: 'center', marginVertical: spacing.xs, paddingTop: spacing.xl },
-  qrCode: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: GROUND_COLOR },
+  qrCode: { padding: spacing.lg, borderRadius: radii.card, backgroundColor: BACKGROUND_COLOR },
 });

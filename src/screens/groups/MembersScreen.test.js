@@ -3,7 +3,14 @@ import { setStringAsync } from 'expo-clipboard';
 import { Share } from 'react-native';
 
 import { buildGroup, buildMember, PRIYA, SAM } from '../../../test/fixtures';
-import { advanceTime, buildError, renderApp, server } from '../../../test/renderApp';
+import {
+  advanceTime,
+  buildError,
+  pressButton,
+  pressControl,
+  renderApp,
+  server,
+} from '../../../test/renderApp';
 import { parseJoinCode } from '../../utils/joinCodes';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
@@ -24,11 +31,6 @@ async function renderMembers({ group, priya } = {}) {
   server.onGet('/groups').reply(200, [buildGroup({ member_count: 3, ...group })]);
   server.onGet('/groups/thursday/members').reply(200, members);
   await renderApp({ path: 'groups/thursday/members' });
-}
-
-async function pressControl(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(1);
 }
 
 const listPatchBodies = () => server.history.patch.map(({ data }) => JSON.parse(data));
@@ -58,7 +60,7 @@ test('a plain member gets no controls for other members', async () => {
 test('an admin who is not the owner cannot remove another admin', async () => {
   await renderMembers({ group: { owner_id: ZOE.id }, priya: { role: 'admin' } });
 
-  await pressControl('Manage Priya Shah');
+  await pressButton('Manage Priya Shah');
 
   expect(screen.getByText('Only the owner can demote or remove another admin.')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Remove from group' })).toBeNull();
@@ -68,10 +70,10 @@ test('a second checkbox keeps the change that is still being saved', async () =>
   let finishFirstSave;
   server.onPatch(PRIYA_PATH).replyOnce(() => new Promise((resolve) => (finishFirstSave = resolve)));
   await renderMembers();
-  await pressControl('Manage Priya Shah');
+  await pressButton('Manage Priya Shah');
 
-  await pressControl('Race to 9', 'checkbox');
-  await pressControl('Race to 7', 'checkbox');
+  await pressControl('checkbox', 'Race to 9');
+  await pressControl('checkbox', 'Race to 7');
   finishFirstSave([200, buildMember(PRIYA)]);
   await advanceTime(1);
 
@@ -81,9 +83,9 @@ test('a second checkbox keeps the change that is still being saved', async () =>
 test('a checkbox returns to the stored value when its save fails', async () => {
   server.onPatch(PRIYA_PATH).reply(403, buildError('admin_required', 'Admins only.'));
   await renderMembers();
-  await pressControl('Manage Priya Shah');
+  await pressButton('Manage Priya Shah');
 
-  await pressControl('Race to 9', 'checkbox');
+  await pressControl('checkbox', 'Race to 9');
 
   expect(await screen.findByText('Admins only.')).toBeOnTheScreen();
   expect(screen.getByRole('checkbox', { name: 'Race to 9' })).toBeChecked();
@@ -93,9 +95,9 @@ test('demoting an admin sends the member role', async () => {
   server.onPatch(PRIYA_PATH).reply(200, buildMember(PRIYA));
   await renderMembers({ priya: { role: 'admin' } });
 
-  await pressControl('Manage Priya Shah');
-  await pressControl('Demote to member');
-  await pressControl('Demote');
+  await pressButton('Manage Priya Shah');
+  await pressButton('Demote to member');
+  await pressButton('Demote');
 
   expect(listPatchBodies()).toEqual([{ role: 'member' }]);
 });
@@ -104,9 +106,9 @@ test('removal keeps the join code unless the admin asks', async () => {
   server.onDelete(PRIYA_PATH).reply(204);
   await renderMembers();
 
-  await pressControl('Manage Priya Shah');
-  await pressControl('Remove from group');
-  await pressControl('Remove');
+  await pressButton('Manage Priya Shah');
+  await pressButton('Remove from group');
+  await pressButton('Remove');
 
   expect(server.history.delete[0].params).toEqual({ change_join_code: false });
 });
@@ -114,7 +116,7 @@ test('removal keeps the join code unless the admin asks', async () => {
 test('the owner must transfer ownership before leaving', async () => {
   await renderMembers();
 
-  await pressControl('Group settings');
+  await pressButton('Group settings');
 
   expect(screen.getByRole('button', { name: 'Leave group' })).toBeDisabled();
 });
@@ -124,9 +126,9 @@ test('a refusal to leave shows in the dialog', async () => {
   server.onDelete('/groups/thursday/members/sam').reply(409, buildError('invalid', message));
   await renderMembers({ group: { owner_id: PRIYA.id } });
 
-  await pressControl('Group settings');
-  await pressControl('Leave group');
-  await pressControl('Leave');
+  await pressButton('Group settings');
+  await pressButton('Leave group');
+  await pressButton('Leave');
 
   expect(await screen.findByText(message)).toBeOnTheScreen();
 });
@@ -135,16 +137,16 @@ describe('the invite sheet', () => {
   async function shareInvite(group) {
     const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({});
     await renderMembers({ group });
-    await pressControl('Invite');
-    await pressControl('Share invite');
+    await pressButton('Invite');
+    await pressButton('Share invite');
     return shareSpy.mock.calls[0][0].message;
   }
 
   test('copies the code', async () => {
     await renderMembers();
 
-    await pressControl('Invite');
-    await pressControl('Copy code');
+    await pressButton('Invite');
+    await pressButton('Copy code');
 
     expect(setStringAsync).toHaveBeenCalledWith('K7M4QX');
   });

@@ -1,4 +1,4 @@
-import { ActionDialog } from './ActionDialog';
+import { MatchActionDialog } from '../../components/matches/MatchActionDialog';
 import { useProfileId } from '../../stores/authStore';
 import { getSidesFrom } from '../../utils/matchSides';
 
@@ -6,7 +6,7 @@ export function AbandonDialog({ match, onClose }) {
   const [, opponent] = getSidesFrom(match, useProfileId());
   const needsAgreement = match.racks.length > 0 && match.abandon_requested_by_id !== opponent.id;
   return (
-    <ActionDialog
+    <MatchActionDialog
       match={match}
       action="abandon"
       icon="abandon"

@@ -18,14 +18,14 @@ import { formatCount } from '../../utils/text';
 
 /** The server's racks beside this phone's refused ones, for the player to add or discard. */
 export function ConflictView({ match, queue }) {
-  const [tickedIds, setTickedIds] = useState([]);
+  const [checkedIds, setCheckedIds] = useState([]);
   const uncountedRacks = listUncountedRacks(queue.operations);
   const [sideA, sideB] = getSides(match);
   const isLive = match.state === 'live';
-  const selectedIds = isLive ? tickedIds : [];
+  const selectedIds = isLive ? checkedIds : [];
 
   const toggleRack = (clientId) =>
-    setTickedIds((ids) =>
+    setCheckedIds((ids) =>
       ids.includes(clientId) ? ids.filter((id) => id !== clientId) : [...ids, clientId],
     );
 

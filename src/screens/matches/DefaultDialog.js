@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { ActionDialog } from './ActionDialog';
+import { MatchActionDialog } from '../../components/matches/MatchActionDialog';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Monogram } from '../../components/ui/Monogram';
 import { getSides } from '../../utils/matchSides';
@@ -9,7 +9,7 @@ import { getSides } from '../../utils/matchSides';
 export function DefaultDialog({ match, onClose }) {
   const [loserId, setLoserId] = useState(null);
   return (
-    <ActionDialog
+    <MatchActionDialog
       match={match}
       action="default"
       body={{ loser_id: loserId }}
@@ -34,6 +34,6 @@ export function DefaultDialog({ match, onClose }) {
           />
         ))}
       </View>
-    </ActionDialog>
+    </MatchActionDialog>
   );
 }

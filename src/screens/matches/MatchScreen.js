@@ -7,7 +7,8 @@ import { useScoreFeedback } from './scoreboard/useScoreFeedback';
 import { Fill } from '../../components/ui/Layout';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
-import { useDisplayedMatch, useMatchQueue } from '../../hooks/useDisplayedMatch';
+import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
+import { useMatchQueue } from '../../hooks/useMatchQueue';
 import { useMatchSync } from '../../hooks/useMatchSync';
 
 /** One route for a match's whole life, so that both phones follow its state without navigating. */

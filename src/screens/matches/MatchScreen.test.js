@@ -5,7 +5,14 @@ import { AccessibilityInfo } from 'react-native';
 
 import { FakeSocket } from '../../../test/FakeSocket';
 import { buildGroup, buildMatch, buildRack, PRIYA, SAM } from '../../../test/fixtures';
-import { advanceTime, emitFrame, pressButton, renderApp, server } from '../../../test/renderApp';
+import {
+  advanceTime,
+  emitFrame,
+  getButton,
+  pressButton,
+  renderApp,
+  server,
+} from '../../../test/renderApp';
 import { DOUBLE_TAP_WINDOW_MS } from '../../config/timing';
 import { useNetworkStore } from '../../stores/networkStore';
 
@@ -16,8 +23,8 @@ jest.mock('expo-haptics', () => ({
 jest.mock('expo-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 
 const SOCKET_PATH = '/ws/matches/match';
-const ONE_NIL = buildMatch({ racks: [buildRack(1, PRIYA)] });
-const FINISHED = buildMatch({ racks: [1, 2, 3].map((seq) => buildRack(seq, SAM)) });
+const ONE_RACK_MATCH = buildMatch({ racks: [buildRack(1, PRIYA)] });
+const FINISHED_MATCH = buildMatch({ racks: [1, 2, 3].map((seq) => buildRack(seq, SAM)) });
 
 function renderMatch(match = buildMatch(), options) {
   server.onGet('/matches/match').reply(200, match);
@@ -25,7 +32,6 @@ function renderMatch(match = buildMatch(), options) {
 }
 
 const emitMatch = (match) => emitFrame(SOCKET_PATH, 'match', match);
-const getButton = (name) => screen.getByRole('button', { name });
 const goOffline = () => act(() => useNetworkStore.setState({ isConnected: false }));
 
 describe('the scoreboard', () => {
@@ -41,7 +47,7 @@ describe('the scoreboard', () => {
     ['Rack Whitewash', 'whitewash'],
     ['Opponent Black Ball Loss', 'black_ball_loss'],
   ])('%s sends a %s rack for the tapped half', async (label, kind) => {
-    server.onPost('/matches/match/racks').reply(200, ONE_NIL);
+    server.onPost('/matches/match/racks').reply(200, ONE_RACK_MATCH);
     await renderMatch();
 
     await pressButton('Priya Shah, 0 racks');
@@ -57,7 +63,7 @@ describe('the scoreboard', () => {
   test('announces a new score to screen readers', async () => {
     await renderMatch();
 
-    await emitMatch(ONE_NIL);
+    await emitMatch(ONE_RACK_MATCH);
 
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Sam 0, Priya 1');
   });
@@ -65,7 +71,7 @@ describe('the scoreboard', () => {
   test('vibrates for a new score', async () => {
     await renderMatch();
 
-    await emitMatch(ONE_NIL);
+    await emitMatch(ONE_RACK_MATCH);
 
     expect(impactAsync).toHaveBeenCalledTimes(1);
   });
@@ -79,7 +85,7 @@ describe('the scoreboard', () => {
   });
 
   test('says who undid which rack', async () => {
-    await renderMatch(ONE_NIL);
+    await renderMatch(ONE_RACK_MATCH);
     const last_undone_rack = buildRack(1, PRIYA, { undone_by: PRIYA.id });
 
     await emitMatch(buildMatch({ last_undone_rack, revision: 3 }));
@@ -108,7 +114,7 @@ describe('the scoreboard', () => {
 
 describe('Undo last rack', () => {
   test('names the last rack', async () => {
-    await renderMatch(ONE_NIL);
+    await renderMatch(ONE_RACK_MATCH);
     await advanceTime(DOUBLE_TAP_WINDOW_MS);
 
     await pressButton('Undo last rack');
@@ -117,7 +123,7 @@ describe('Undo last rack', () => {
   });
 
   test('ignores the second tap of a double tap on Won rack', async () => {
-    server.onPost('/matches/match/racks').reply(200, ONE_NIL);
+    server.onPost('/matches/match/racks').reply(200, ONE_RACK_MATCH);
     await renderMatch();
     await advanceTime(DOUBLE_TAP_WINDOW_MS);
     await pressButton('Priya Shah, 0 racks');
@@ -152,11 +158,11 @@ describe('a match that has not started', () => {
 });
 
 test('a withdrawn request to abandon does not leave its dialog open for the next one', async () => {
-  const abandonRequest = { ...ONE_NIL, abandon_requested_by_id: PRIYA.id };
+  const abandonRequest = { ...ONE_RACK_MATCH, abandon_requested_by_id: PRIYA.id };
   await renderMatch(abandonRequest);
   await pressButton('Agree to abandon');
 
-  await emitMatch({ ...ONE_NIL, revision: 3 });
+  await emitMatch({ ...ONE_RACK_MATCH, revision: 3 });
   await emitMatch({ ...abandonRequest, revision: 4 });
 
   expect(screen.queryByText('Abandon this match?')).toBeNull();
@@ -167,7 +173,7 @@ describe('the rack sheet', () => {
     await renderMatch();
     await pressButton('Sam Carter, 0 racks');
 
-    await emitMatch(ONE_NIL);
+    await emitMatch(ONE_RACK_MATCH);
 
     expect(screen.queryByText('Won rack')).toBeNull();
     expect(screen.getByText('Priya just recorded rack 1 for Priya')).toBeOnTheScreen();
@@ -175,7 +181,7 @@ describe('the rack sheet', () => {
 
   test('asks first just after a rack from the other phone', async () => {
     await renderMatch();
-    await emitMatch(ONE_NIL);
+    await emitMatch(ONE_RACK_MATCH);
 
     await pressButton('Sam Carter, 0 racks');
 
@@ -184,7 +190,7 @@ describe('the rack sheet', () => {
 
   test('stops asking after 20 seconds', async () => {
     await renderMatch();
-    await emitMatch(ONE_NIL);
+    await emitMatch(ONE_RACK_MATCH);
     await advanceTime(20_000);
 
     await pressButton('Sam Carter, 0 racks');
@@ -196,7 +202,7 @@ describe('the rack sheet', () => {
 describe('synchronisation', () => {
   test('polls while the socket is down', async () => {
     await renderMatch();
-    server.onGet('/matches/match').reply(200, ONE_NIL);
+    server.onGet('/matches/match').reply(200, ONE_RACK_MATCH);
 
     await advanceTime(2000);
 
@@ -225,9 +231,9 @@ describe('synchronisation', () => {
 
   test('refetches when a heartbeat reports a later revision', async () => {
     await renderMatch();
-    server.onGet('/matches/match').reply(200, ONE_NIL);
+    server.onGet('/matches/match').reply(200, ONE_RACK_MATCH);
 
-    await emitFrame(SOCKET_PATH, 'pong', { revision: ONE_NIL.revision });
+    await emitFrame(SOCKET_PATH, 'pong', { revision: ONE_RACK_MATCH.revision });
 
     expect(getButton('Priya Shah, 1 rack')).toBeOnTheScreen();
   });
@@ -235,8 +241,8 @@ describe('synchronisation', () => {
 
 describe('the result', () => {
   test('Confirm carries the score revision on screen', async () => {
-    server.onPost('/matches/match/confirm').reply(200, FINISHED);
-    await renderMatch(FINISHED);
+    server.onPost('/matches/match/confirm').reply(200, FINISHED_MATCH);
+    await renderMatch(FINISHED_MATCH);
 
     await pressButton('Confirm');
 
@@ -244,7 +250,7 @@ describe('the result', () => {
   });
 
   test.each(['Confirm', 'Dispute'])('%s is disabled while offline', async (label) => {
-    await renderMatch(FINISHED);
+    await renderMatch(FINISHED_MATCH);
 
     goOffline();
 
@@ -253,7 +259,7 @@ describe('the result', () => {
 
   test('Confirm is disabled while the deciding rack is queued', async () => {
     server.onPost('/matches/match/racks').reply(503);
-    await renderMatch(buildMatch({ racks: FINISHED.racks.slice(0, 2) }));
+    await renderMatch(buildMatch({ racks: FINISHED_MATCH.racks.slice(0, 2) }));
 
     await pressButton('Sam Carter, 2 racks');
     await pressButton('Won rack');
@@ -262,7 +268,7 @@ describe('the result', () => {
   });
 
   test('a double tap on Confirm does not confirm for both players', async () => {
-    const fixtureMatch = { ...FINISHED, tournament_fixture_id: 'fixture' };
+    const fixtureMatch = { ...FINISHED_MATCH, tournament_fixture_id: 'fixture' };
     server
       .onPost('/matches/match/confirm')
       .reply(200, { ...fixtureMatch, confirmed_a: true, revision: 5 });
@@ -276,7 +282,7 @@ describe('the result', () => {
   test('an admin who played leaves a dispute to an uninvolved admin', async () => {
     server.onGet('/groups').reply(200, [buildGroup({ admin_ids: [SAM.id, 'mia'] })]);
 
-    await renderMatch({ ...FINISHED, state: 'disputed', disputed_by_id: PRIYA.id });
+    await renderMatch({ ...FINISHED_MATCH, state: 'disputed', disputed_by_id: PRIYA.id });
 
     expect(screen.getByText('Another admin will reopen or void it.')).toBeOnTheScreen();
   });

@@ -1,4 +1,4 @@
-import { ActionDialog } from './ActionDialog';
+import { MatchActionDialog } from '../../components/matches/MatchActionDialog';
 
 function describeRuling(match, action) {
   const isConfirmed = match.state === 'confirmed';
@@ -24,7 +24,7 @@ function describeRuling(match, action) {
 /** An admin's ruling. `action` is 'reopen' or 'void'. */
 export function RulingDialog({ match, action, onClose }) {
   return (
-    <ActionDialog
+    <MatchActionDialog
       match={match}
       action={action}
       onClose={onClose}

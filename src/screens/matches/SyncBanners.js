@@ -2,7 +2,7 @@ import { reportSaveFailure } from './reportSaveFailure';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Fill, Row } from '../../components/ui/Layout';
-import { useMatchQueue } from '../../hooks/useDisplayedMatch';
+import { useMatchQueue } from '../../hooks/useMatchQueue';
 import { useProfileId } from '../../stores/authStore';
 import { useIsOffline } from '../../stores/networkStore';
 import { addMergedRack, dismissMergedRack } from '../../stores/rackQueue';

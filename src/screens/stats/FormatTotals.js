@@ -10,13 +10,8 @@ import { DIVISIONS } from '../../config/stats';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii } from '../../styles/tokens';
-import {
-  describeDivisionOutlook,
-  formatOrdinal,
-  formatWinRate,
-  getWinPercent,
-} from '../../utils/statsLabels';
-import { joinDetails } from '../../utils/text';
+import { describeDivisionOutlook, formatWinRate, getWinPercent } from '../../utils/statsLabels';
+import { formatOrdinal, joinDetails } from '../../utils/text';
 
 export function FormatTotals({ formats }) {
   return (

@@ -13,7 +13,8 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { useProfileId } from '../../stores/authStore';
 import { getTint } from '../../styles/themes';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
-import { formatEventCount, formatOrdinal, formatWinRate } from '../../utils/statsLabels';
+import { formatEventCount, formatWinRate } from '../../utils/statsLabels';
+import { formatOrdinal } from '../../utils/text';
 
 export function LeaderboardHeaderRow({ count, onPress }) {
   const styles = useStyles();

@@ -1,23 +1,18 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { PRIYA, SAM } from '../../../test/fixtures';
-import { advanceTime, emitFrame, renderApp, server } from '../../../test/renderApp';
+import { advanceTime, emitFrame, pressControl, renderApp, server } from '../../../test/renderApp';
 import { buildLeaderboardRow, buildPlayerStats } from '../../../test/statsFixtures';
 import { saveLeaderboardSelection } from '../../hooks/useLeaderboardSelection';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 
 const DEFAULT_SELECTION_URL = '/groups/thursday/leaderboard/default-selection';
 
-const onLeaderboard = (format) =>
+const getLeaderboardRoute = (format) =>
   server.onGet('/groups/thursday/leaderboard', { params: { format } });
 const setLeaderboard = (format, divisions) =>
-  onLeaderboard(format).reply(200, { pro: [], amateur: [], ...divisions });
+  getLeaderboardRoute(format).reply(200, { pro: [], amateur: [], ...divisions });
 const renderLeaderboard = () => renderApp({ path: 'groups/thursday/leaderboard' });
-
-async function pressTab(name) {
-  fireEvent.press(screen.getByRole('tab', { name }));
-  await advanceTime(1);
-}
 
 beforeEach(() => {
   server.onGet(DEFAULT_SELECTION_URL).reply(200, { format: 'r5', division: 'pro' });
@@ -40,7 +35,7 @@ test('opens on the table that the server suggests, with its leader', async () =>
 test('a row gives the rank, record and events, and marks the viewer', async () => {
   await renderLeaderboard();
 
-  await pressTab('Amateur · 1');
+  await pressControl('tab', 'Amateur · 1');
 
   const name =
     '1st, Sam Carter (you), played 4, won 3, 75%, 1 Golden Break, 0 Rack Whitewashes, ' +
@@ -51,8 +46,8 @@ test('a row gives the rank, record and events, and marks the viewer', async () =
 test('saves the chosen format and division for the group', async () => {
   await renderLeaderboard();
 
-  await pressTab('Amateur · 1');
-  await pressTab('Race 3');
+  await pressControl('tab', 'Amateur · 1');
+  await pressControl('tab', 'Race 3');
 
   expect(usePreferencesStore.getState().leaderboardSelectionByGroupId).toEqual({
     thursday: { format: 'r3', division: 'amateur' },
@@ -70,16 +65,16 @@ test('opens on the saved table', async () => {
 test('changing the format moves to the division that has players', async () => {
   await renderLeaderboard();
 
-  await pressTab('Race 3');
+  await pressControl('tab', 'Race 3');
 
   expect(screen.getByRole('tab', { name: 'Amateur · 1' })).toBeSelected();
 });
 
 test('an empty Pro division says what it takes to get in', async () => {
   await renderLeaderboard();
-  await pressTab('Race 3');
+  await pressControl('tab', 'Race 3');
 
-  await pressTab('Pro · 0');
+  await pressControl('tab', 'Pro · 0');
 
   expect(screen.getByText(/10 matches in this format and a win rate of 60%/)).toBeOnTheScreen();
 });
@@ -87,7 +82,7 @@ test('an empty Pro division says what it takes to get in', async () => {
 test('a format without matches shows the empty text', async () => {
   await renderLeaderboard();
 
-  await pressTab('Race 9');
+  await pressControl('tab', 'Race 9');
 
   expect(screen.getByText('No confirmed matches in this format yet')).toBeOnTheScreen();
 });
@@ -111,7 +106,7 @@ test('a stats_changed frame updates the table', async () => {
 
 test('a failed refresh keeps the table', async () => {
   await renderLeaderboard();
-  onLeaderboard('r5').networkError();
+  getLeaderboardRoute('r5').networkError();
 
   await emitFrame('/ws/profile', 'stats_changed', { group_id: 'thursday', format: 'r5' });
   await advanceTime(1);
@@ -120,7 +115,7 @@ test('a failed refresh keeps the table', async () => {
 });
 
 test('Retry loads the table after a failure', async () => {
-  onLeaderboard('r5').networkError();
+  getLeaderboardRoute('r5').networkError();
   await renderLeaderboard();
   setLeaderboard('r5', { pro: [buildLeaderboardRow(PRIYA)] });
 

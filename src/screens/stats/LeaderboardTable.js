@@ -7,13 +7,9 @@ import { LeaderboardHeaderRow, LeaderboardRow } from './LeaderboardRow';
 import { LeaderHero } from './LeaderHero';
 import { RankingSheet } from './RankingSheet';
 import { Button } from '../../components/ui/Button';
-import { Card } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Icon } from '../../components/ui/Icon';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { Row } from '../../components/ui/Layout';
+import { LinkCard } from '../../components/ui/LinkCard';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
-import { RowText } from '../../components/ui/RowText';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { SegmentedTabs } from '../../components/ui/SegmentedTabs';
 import { DIVISIONS, MIN_PRO_MATCH_COUNT, PROMOTION_PERCENT } from '../../config/stats';
@@ -135,13 +131,14 @@ function EmptyDivision({ groupId, leaderboard, onOpenSheet }) {
 
 function RecordsCard({ onPress }) {
   return (
-    <Card label="Group records" onPress={onPress} style={styles.recordsCard}>
-      <Row>
-        <IconCircle icon="medal" tone="highlight" />
-        <RowText title="Group records" subtitle="The leaders for each special event" />
-        <Icon name="chevronRight" color="secondaryText" />
-      </Row>
-    </Card>
+    <LinkCard
+      icon="medal"
+      label="Group records"
+      title="Group records"
+      subtitle="The leaders for each special event"
+      onPress={onPress}
+      style={styles.recordsCard}
+    />
   );
 }
 

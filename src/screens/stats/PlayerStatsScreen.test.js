@@ -1,7 +1,14 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { buildMatch, buildRack, PRIYA } from '../../../test/fixtures';
-import { advanceTime, buildError, emitFrame, renderApp, server } from '../../../test/renderApp';
+import {
+  advanceTime,
+  buildError,
+  emitFrame,
+  pressControl,
+  renderApp,
+  server,
+} from '../../../test/renderApp';
 import { buildFormatStats, buildPlayerStats } from '../../../test/statsFixtures';
 
 const PLAYER_URL = '/groups/thursday/members/priya';
@@ -24,9 +31,8 @@ const setStats = (overrides) =>
   server.onGet(`${PLAYER_URL}/stats`).reply(200, buildPlayerStats(PRIYA, overrides));
 const renderPlayerStats = () => renderApp({ path: 'groups/thursday/players/priya' });
 
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, { name }));
-  await advanceTime(1);
+async function pressAndLoad(role, name) {
+  await pressControl(role, name);
   await advanceTime(1);
 }
 
@@ -51,7 +57,7 @@ describe('Player stats', () => {
   test('a recent result opens its match', async () => {
     await renderPlayerStats();
 
-    await pressControl('button', /^Beat Sam Carter 3–0/);
+    await pressAndLoad('button', /^Beat Sam Carter 3–0/);
 
     expect(screen.getByRole('heading', { name: 'Match summary' })).toBeOnTheScreen();
   });
@@ -59,7 +65,7 @@ describe('Player stats', () => {
   test('Show matches names the opponents', async () => {
     await renderPlayerStats();
 
-    await pressControl('button', 'Show matches');
+    await pressAndLoad('button', 'Show matches');
 
     expect(screen.getByText('Beat Sam Carter')).toBeOnTheScreen();
   });
@@ -69,7 +75,7 @@ describe('Player stats', () => {
     setStats({ formats: [buildFormatStats(), buildFormatStats({ format: 'r7', trend })] });
     await renderPlayerStats();
 
-    await pressControl('tab', 'Race 7');
+    await pressAndLoad('tab', 'Race 7');
 
     const name = 'Win-rate trend over 1 match, from 100% to 100%';
     expect(screen.getByRole('img', { name })).toBeOnTheScreen();
@@ -97,16 +103,16 @@ describe('event matches', () => {
   test('a total opens its matches and names the racks', async () => {
     await renderPlayerStats();
 
-    await pressControl('button', '2 Golden Breaks');
+    await pressAndLoad('button', '2 Golden Breaks');
 
     expect(screen.getByRole('button', { name: /Priya Shah beat.*Racks 1, 3/ })).toBeOnTheScreen();
   });
 
   test('a format limits the matches', async () => {
     await renderPlayerStats();
-    await pressControl('button', '2 Golden Breaks');
+    await pressAndLoad('button', '2 Golden Breaks');
 
-    await pressControl('tab', 'Race 9');
+    await pressAndLoad('tab', 'Race 9');
 
     expect(screen.getByText('No Golden Breaks in this format')).toBeOnTheScreen();
   });
@@ -118,7 +124,7 @@ describe('event matches', () => {
       .reply(200, [{ event: 'golden_breaks', total: 2, leaders }]);
     await renderApp({ path: 'groups/thursday/records' });
 
-    await pressControl('button', 'Priya Shah’s 2 Golden Breaks');
+    await pressAndLoad('button', 'Priya Shah’s 2 Golden Breaks');
 
     expect(screen.getByRole('button', { name: /Priya Shah beat/ })).toBeOnTheScreen();
   });
@@ -142,7 +148,7 @@ describe('a confirmed result', () => {
   test('opens a player’s stats from their name', async () => {
     await renderApp({ path: 'matches/match' });
 
-    await pressControl('button', 'Priya Shah’s stats');
+    await pressAndLoad('button', 'Priya Shah’s stats');
 
     expect(screen.getByText('Level at 1–1 head to head')).toBeOnTheScreen();
   });

@@ -14,6 +14,7 @@ import { useTheme } from '../../hooks/useTheme';
 import { getTint } from '../../styles/themes';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { formatTimeAgo } from '../../utils/dates';
+import { joinDetails } from '../../utils/text';
 
 const RESULT_COUNT = 10;
 const BADGE_SIZE = 32;
@@ -21,7 +22,7 @@ const BADGE_SIZE = 32;
 function describeResult(result) {
   const title = `${result.is_win ? 'Beat' : 'Lost to'} ${result.opponent_name}`;
   const score = `${result.score}–${result.opponent_score}`;
-  const details = `${FORMATS[result.format].label} · ${formatTimeAgo(result.confirmed_at)}`;
+  const details = joinDetails(FORMATS[result.format].label, formatTimeAgo(result.confirmed_at));
   return { title, score, details, label: `${title} ${score}, ${details}` };
 }
 

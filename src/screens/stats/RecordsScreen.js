@@ -17,7 +17,8 @@ import { Touchable } from '../../components/ui/Touchable';
 import { EVENT_STATS } from '../../config/stats';
 import { useEventRecords } from '../../hooks/queries/stats';
 import { spacing } from '../../styles/tokens';
-import { formatEventCount, formatOrdinal } from '../../utils/statsLabels';
+import { formatEventCount } from '../../utils/statsLabels';
+import { formatOrdinal } from '../../utils/text';
 
 const ROW_HEIGHT = 48;
 

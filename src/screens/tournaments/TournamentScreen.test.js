@@ -1,8 +1,8 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import * as Reanimated from 'react-native-reanimated';
 
 import { buildGroup, buildMatch, buildRack, PRIYA, SAM } from '../../../test/fixtures';
-import { advanceTime, buildError, emitFrame, renderApp, server } from '../../../test/renderApp';
+import { emitFrame, getButton, pressLastButton, renderApp, server } from '../../../test/renderApp';
 import {
   buildEntrant,
   buildFinal,
@@ -16,22 +16,15 @@ import {
   LEO,
   MIA,
 } from '../../../test/tournamentFixtures';
-import { setServerReachable } from '../../stores/networkStore';
 
 const MIA_STATS_URL = '/groups/thursday/members/mia/stats';
 
-const getButton = (name) => screen.getByRole('button', { name });
 const listReadUrls = () => server.history.get.map(({ url }) => url);
 const countReads = () => listReadUrls().filter((url) => url === '/tournaments/cup').length;
 
-async function pressButton(name) {
-  fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-  await advanceTime(1);
-}
-
-async function renderTournament(tournament, subpath = '') {
+async function renderTournament(tournament) {
   server.onGet('/tournaments/cup').reply(200, tournament);
-  await renderApp({ path: `tournaments/cup${subpath}` });
+  await renderApp({ path: 'tournaments/cup' });
 }
 
 describe('the bracket', () => {
@@ -79,7 +72,7 @@ describe('the bracket', () => {
     server.onGet('/matches/other-match').reply(200, { ...otherMatch, racks });
     await renderTournament(buildTournament());
 
-    await pressButton(/^Semi-final: Mia Wong/);
+    await pressLastButton(/^Semi-final: Mia Wong/);
 
     expect(await screen.findByLabelText('Mia Wong, 2 racks')).toBeOnTheScreen();
   });
@@ -102,7 +95,7 @@ describe('the bracket', () => {
     await renderApp({ path: 'tournaments/cup' });
     server.onGet('/tournaments/cup').reply(200, buildTournament());
 
-    await pressButton('Retry');
+    await pressLastButton('Retry');
 
     expect(await screen.findByText('You’re up against Priya Shah')).toBeOnTheScreen();
   });
@@ -153,7 +146,7 @@ describe('a group table', () => {
   test('opens a player’s stats from their row', async () => {
     await renderTournament(tournament);
 
-    await pressButton(/^1\. Mia Wong/);
+    await pressLastButton(/^1\. Mia Wong/);
 
     expect(listReadUrls()).toContain(MIA_STATS_URL);
   });
@@ -197,7 +190,7 @@ describe('the lobby', () => {
     const blocker = { code: 'subscription_required', message: 'This needs the Club plan.' };
     await renderTournament(buildLobby({ start_blocker: blocker }));
 
-    await pressButton('See plans');
+    await pressLastButton('See plans');
 
     expect(screen.getByRole('heading', { name: 'Subscription' })).toBeOnTheScreen();
   });
@@ -205,7 +198,7 @@ describe('the lobby', () => {
   test('opens an entrant’s stats from their name', async () => {
     await renderTournament(buildLobby());
 
-    await pressButton('Mia Wong, Accepted');
+    await pressLastButton('Mia Wong, Accepted');
 
     expect(listReadUrls()).toContain(MIA_STATS_URL);
   });
@@ -214,8 +207,8 @@ describe('the lobby', () => {
     server.onPost('/tournaments/cup/withdrawals').reply(200, buildLobby());
     await renderTournament(buildLobby());
 
-    await pressButton('Remove Leo Park');
-    await pressButton('Remove');
+    await pressLastButton('Remove Leo Park');
+    await pressLastButton('Remove');
 
     expect(JSON.parse(server.history.post[0].data)).toEqual({ profile_id: LEO.id });
   });
@@ -223,7 +216,7 @@ describe('the lobby', () => {
   test('asks before Start leaves out those who have not answered', async () => {
     await renderTournament(buildLobby({ pending_count: 2 }));
 
-    await pressButton('Start');
+    await pressLastButton('Start');
 
     expect(screen.getByText(/^2 players haven’t answered/)).toBeOnTheScreen();
     expect(server.history.post).toEqual([]);
@@ -248,70 +241,8 @@ describe('the lobby', () => {
     server.onPost('/tournaments/cup/decline').reply(200, buildLobby());
     await renderTournament(buildLobby({ next_step: buildNextStep('invited') }));
 
-    await pressButton('Decline');
+    await pressLastButton('Decline');
 
     expect(server.history.post.map(({ url }) => url)).toEqual(['/tournaments/cup/decline']);
-  });
-});
-
-describe('the organiser tools', () => {
-  test('list fixtures by what they wait for', async () => {
-    await renderTournament(buildTournament(), '/organiser');
-
-    const headings = screen.getAllByRole('heading', { name: / · 1$/ });
-
-    expect(headings.map(({ props }) => props.children)).toEqual(['Live · 1', 'Ready to start · 1']);
-  });
-
-  test('show why a result can no longer be corrected', async () => {
-    const message = 'The final has already started.';
-    server
-      .onPost('/matches/match/reopen')
-      .reply(409, buildError('dependent_match_started', message));
-    await renderTournament(buildFinishedTournament(), '/organiser');
-
-    await pressButton('Correct: Sam Carter v Priya Shah');
-    await pressButton('Reopen match');
-
-    expect(await screen.findByText(message)).toBeOnTheScreen();
-  });
-
-  test('fetch the bracket after an action without waiting for a frame', async () => {
-    const match = buildMatch({ tournament_id: 'cup', player_a: MIA, player_b: LEO, state: 'void' });
-    server.onPost('/matches/match/void').reply(200, match);
-    await renderTournament(buildFinishedTournament(), '/organiser');
-
-    await pressButton('Replay: Mia Wong v Leo Park');
-    await pressButton('Void and replay');
-
-    expect(countReads()).toBe(2);
-  });
-
-  test('list every fixture again when the search is cleared', async () => {
-    await renderTournament(buildTournament(), '/organiser');
-    fireEvent.changeText(screen.getByLabelText('Find a player'), 'Mia');
-
-    await pressButton('Clear search');
-
-    expect(getButton('Start: Sam Carter v Priya Shah')).toBeOnTheScreen();
-  });
-
-  test('disable a default while offline', async () => {
-    await renderTournament(buildTournament(), '/organiser');
-
-    act(() => setServerReachable(false));
-
-    expect(getButton('No-show: Sam Carter v Priya Shah')).toBeDisabled();
-  });
-
-  test('withdraw an entrant after asking', async () => {
-    server.onPost('/tournaments/cup/withdrawals').reply(200, buildTournament());
-    await renderTournament(buildTournament(), '/organiser');
-    fireEvent.press(screen.getByRole('tab', { name: 'Players' }));
-
-    await pressButton('Withdraw Leo Park');
-    await pressButton('Withdraw');
-
-    expect(JSON.parse(server.history.post[0].data)).toEqual({ profile_id: LEO.id });
   });
 });

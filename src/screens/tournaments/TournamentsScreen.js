@@ -1,21 +1,17 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { StyleSheet, View } from 'react-native';
 
 import { TournamentCard } from '../../components/tournaments/TournamentCard';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
-import { ScreenList } from '../../components/ui/ScreenList';
-import { SectionTitle } from '../../components/ui/SectionTitle';
+import { SectionedList } from '../../components/ui/SectionedList';
 import { useTournaments } from '../../hooks/queries/tournaments';
 import { useCurrentGroup } from '../../hooks/useCurrentGroup';
-import { spacing } from '../../styles/tokens';
 
 const SKELETON_HEIGHTS = [132, 132, 114];
 
-const createSection = (heading, tournaments) =>
-  tournaments.length > 0 ? [{ id: heading, heading }, ...tournaments] : [];
+const createSection = (heading, items) => ({ id: heading, heading, items });
 
 export function TournamentsScreen({ navigation }) {
   const queryClient = useQueryClient();
@@ -41,22 +37,12 @@ export function TournamentsScreen({ navigation }) {
   );
 
   const renderList = (activeTournaments, finishedTournaments) => (
-    <ScreenList
-      data={[
-        ...createSection('Active', activeTournaments),
-        ...createSection('Finished', activeQuery.hasNextPage ? [] : finishedTournaments),
+    <SectionedList
+      sections={[
+        createSection('Active', activeTournaments),
+        createSection('Finished', activeQuery.hasNextPage ? [] : finishedTournaments),
       ]}
-      keyExtractor={(item) => item.id}
-      getItemType={(item) => (item.heading ? 'heading' : 'tournament')}
-      renderItem={({ item }) => (
-        <View style={styles.item}>
-          {item.heading ? (
-            <SectionTitle>{item.heading}</SectionTitle>
-          ) : (
-            <TournamentCard tournament={item} />
-          )}
-        </View>
-      )}
+      renderCard={(tournament) => <TournamentCard tournament={tournament} />}
       empty={empty}
       pagedQuery={activeQuery.hasNextPage ? activeQuery : finishedQuery}
       onRefresh={() => queryClient.invalidateQueries()}
@@ -78,5 +64,3 @@ export function TournamentsScreen({ navigation }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { getRoleLabel, RoleChip } from './RoleChip';
+import { PlayerLink } from '../../../components/stats/PlayerLink';
 import { CardRow } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Monogram } from '../../../components/ui/Monogram';
@@ -24,7 +24,6 @@ function describeFormats(allowedFormats) {
 
 /** Opens the member's stats. With `onManage` it also has the admin's button. */
 export function MemberRow({ group, member, index, count, onManage }) {
-  const navigation = useNavigation();
   const isNarrow = useIsNarrow();
   const { profile_id: profileId, display_name: name } = member;
   const isSelf = profileId === useProfileId();
@@ -32,17 +31,17 @@ export function MemberRow({ group, member, index, count, onManage }) {
 
   return (
     <CardRow index={index} count={count} style={styles.row}>
-      <Touchable
+      <PlayerLink
+        groupId={group.id}
+        profileId={profileId}
         label={[name, getRoleLabel(group, member), subtitle].join(', ')}
-        accessibilityHint="Opens their stats"
-        onPress={() => navigation.navigate('PlayerStats', { groupId: group.id, profileId })}
         style={[styles.summary, !onManage && styles.fullWidthSummary]}
       >
         {!isNarrow && <Monogram id={profileId} name={name} />}
         <RowText title={name} subtitle={subtitle} />
         <RoleChip group={group} member={member} />
         {!onManage && <Icon name="chevronRight" color="secondaryText" />}
-      </Touchable>
+      </PlayerLink>
       {onManage && (
         <Touchable label={`Manage ${name}`} onPress={onManage} style={styles.manageButton}>
           <Icon name="more" size={24} color="secondaryText" />

@@ -1,7 +1,7 @@
 import { useForm, useWatch } from 'react-hook-form';
 
+import { MatchActionDialog } from '../../../components/matches/MatchActionDialog';
 import { TextField } from '../../../components/ui/TextField';
-import { ActionDialog } from '../ActionDialog';
 
 const REASON_MAX_LENGTH = 200;
 
@@ -9,7 +9,7 @@ export function DisputeDialog({ match, onClose }) {
   const { control } = useForm({ defaultValues: { reason: '' } });
   const reason = useWatch({ control, name: 'reason' });
   return (
-    <ActionDialog
+    <MatchActionDialog
       match={match}
       action="dispute"
       body={{ reason }}
@@ -30,6 +30,6 @@ export function DisputeDialog({ match, onClose }) {
         enterKeyHint="done"
         submitBehavior="blurAndSubmit"
       />
-    </ActionDialog>
+    </MatchActionDialog>
   );
 }

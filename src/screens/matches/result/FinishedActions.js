@@ -7,7 +7,7 @@ import { useRequestMatch } from '../../../hooks/queries/matches';
 import { useMatchPrompts } from '../../../hooks/useMatchPrompts';
 import { useProfileId } from '../../../stores/authStore';
 import { getSidesFrom, isParticipant } from '../../../utils/matchSides';
-import { useOpenTournament } from '../TournamentLink';
+import { useOpenTournament } from '../useOpenTournament';
 
 export function FinishedActions({ match }) {
   const navigation = useNavigation();

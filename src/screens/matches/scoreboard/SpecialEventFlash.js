@@ -18,21 +18,21 @@ import { darkTheme, withOpacity } from '../../../styles/themes';
 import { radii, spacing } from '../../../styles/tokens';
 
 const DURATION_MS = 1500;
-const STILL_PROGRESS = 0.5;
+const REDUCED_MOTION_PROGRESS = 0.5;
 const ICON_SIZE = 88;
 
 // The icon's pose at each of `KEYFRAME_TIMES`: it strikes, sweeps, rolls in or waves.
 const KEYFRAME_TIMES = [0, 0.12, 0.24, 0.36, 0.48, 1];
-const STILL = [0, 0, 0, 0, 0, 0];
+const ZERO_OFFSETS = [0, 0, 0, 0, 0, 0];
 const KEYFRAMES_BY_KIND = {
-  golden_break: { x: [40, 0, 0, 0, 0, 0], y: [-90, 6, -4, 0, 0, 0], degrees: STILL },
-  whitewash: { x: [-70, 40, -30, 16, 0, 0], y: STILL, degrees: [30, -25, 18, -10, 0, 0] },
+  golden_break: { x: [40, 0, 0, 0, 0, 0], y: [-90, 6, -4, 0, 0, 0], degrees: ZERO_OFFSETS },
+  whitewash: { x: [-70, 40, -30, 16, 0, 0], y: ZERO_OFFSETS, degrees: [30, -25, 18, -10, 0, 0] },
   black_ball_loss: {
     x: [-120, -60, -20, -4, 0, 0],
-    y: STILL,
+    y: ZERO_OFFSETS,
     degrees: [-400, -200, -70, -14, 0, 0],
   },
-  default: { x: STILL, y: [70, 0, 0, 0, 0, 0], degrees: [0, -14, 12, -7, 0, 0] },
+  default: { x: ZERO_OFFSETS, y: [70, 0, 0, 0, 0, 0], degrees: [0, -14, 12, -7, 0, 0] },
 };
 
 /** Celebrates `event` over the screen without blocking touches, then calls `onEnd`. */
@@ -40,7 +40,7 @@ export function SpecialEventFlash({ event, onEnd }) {
   const { label, icon, color } = SPECIAL_EVENTS[event.kind];
   const keyframes = KEYFRAMES_BY_KIND[event.kind];
   const isMotionReduced = useReducedMotion();
-  const progress = useSharedValue(isMotionReduced ? STILL_PROGRESS : 0);
+  const progress = useSharedValue(isMotionReduced ? REDUCED_MOTION_PROGRESS : 0);
 
   const handleEnd = useEffectEvent(onEnd);
   useEffect(() => {

@@ -1,12 +1,8 @@
-import { View } from 'react-native';
-
-import { CardRow } from '../../../components/ui/Card';
 import { HeroCard, HeroText } from '../../../components/ui/HeroCard';
 import { Hint } from '../../../components/ui/Hint';
-import { IconCircle } from '../../../components/ui/IconCircle';
+import { IconRows } from '../../../components/ui/IconRows';
 import { Row } from '../../../components/ui/Layout';
 import { QueryPlaceholder } from '../../../components/ui/QueryBoundary';
-import { RowText } from '../../../components/ui/RowText';
 import { ScreenContent } from '../../../components/ui/Screen';
 import { StatTile } from '../../../components/ui/StatTile';
 import { FORMATS } from '../../../config/formats';
@@ -77,14 +73,7 @@ export function ReviewStep({ header, draft }) {
         </Row>
       </HeroCard>
       {facts ? (
-        <View>
-          {facts.map(({ icon, ...text }, index) => (
-            <CardRow key={icon} index={index} count={facts.length}>
-              <IconCircle icon={icon} size={36} />
-              <RowText {...text} numberOfLines={0} />
-            </CardRow>
-          ))}
-        </View>
+        <IconRows rows={facts} />
       ) : (
         <QueryPlaceholder query={previewQuery} skeletonHeights={[118]} />
       )}

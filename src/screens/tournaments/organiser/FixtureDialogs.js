@@ -2,14 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { MatchActionDialog } from '../../../components/matches/MatchActionDialog';
 import { ChoiceRow } from '../../../components/ui/ChoiceRow';
 import { Dialog } from '../../../components/ui/Dialog';
 import { Monogram } from '../../../components/ui/Monogram';
-import { MutationDialog } from '../../../components/ui/MutationDialog';
 import { useMatchAction } from '../../../hooks/queries/matches';
 import { INLINE_ERRORS } from '../../../hooks/queries/queryClient';
 import { getFixtureResult } from '../../../utils/fixtures';
-import { ActionDialog } from '../../matches/ActionDialog';
 
 const RESET_NOTICE = 'Later matches that depend on it are redrawn.';
 
@@ -21,7 +20,7 @@ function describeResult(fixture, match) {
 /** Confirms `match` for both players, at the revision that the admin saw. */
 export function ConfirmResultDialog({ fixture, match, onClose }) {
   return (
-    <ActionDialog
+    <MatchActionDialog
       match={match}
       action="admin-confirm"
       body={{ score_revision: match.score_revision }}
@@ -77,11 +76,11 @@ export function DeclareDefaultDialog({ fixture, match, onClose }) {
 /** Reopens a confirmed match and shows its scoreboard. */
 export function CorrectResultDialog({ fixture, match, onClose }) {
   const navigation = useNavigation();
-  const reopenMutation = useMatchAction(match.id, 'reopen', { meta: INLINE_ERRORS });
 
   return (
-    <MutationDialog
-      mutation={reopenMutation}
+    <MatchActionDialog
+      match={match}
+      action="reopen"
       icon="edit"
       title="Correct this result?"
       message={`${describeResult(fixture, match)} The ${match.by_default ? 'default' : 'deciding rack'} is taken back, so you can score the right ending. ${RESET_NOTICE}`}
@@ -94,7 +93,7 @@ export function CorrectResultDialog({ fixture, match, onClose }) {
 
 export function ReplayDialog({ fixture, match, onClose }) {
   return (
-    <ActionDialog
+    <MatchActionDialog
       match={match}
       action="void"
       icon="refresh"

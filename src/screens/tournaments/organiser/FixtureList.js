@@ -1,12 +1,9 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { FixtureControls } from './FixtureControls';
 import { EmptyState } from '../../../components/ui/EmptyState';
-import { ScreenList } from '../../../components/ui/ScreenList';
-import { SectionTitle } from '../../../components/ui/SectionTitle';
+import { SectionedList } from '../../../components/ui/SectionedList';
 import { useFixtureMatchStates } from '../../../hooks/useFixtureMatch';
-import { spacing } from '../../../styles/tokens';
 import { describePairing } from '../../../utils/fixtures';
 import { listOpenSections, listResultSections } from '../../../utils/organiserSections';
 import { matchesSearch, joinDetails } from '../../../utils/text';
@@ -27,32 +24,16 @@ export function FixtureList({ tournament, tab, searchText, ...listProps }) {
 
   const listSections = tab === 'results' ? listResultSections : listOpenSections;
 
-  const items = listSections(tournament.fixtures, matchStates).flatMap(({ heading, fixtures }) => {
-    const listedFixtures = fixtures.filter((item) =>
-      matchesSearch(describePairing(item), searchText),
-    );
-    if (listedFixtures.length === 0) return [];
-    return [
-      { id: heading, heading: joinDetails(heading, listedFixtures.length) },
-      ...listedFixtures,
-    ];
+  const sections = listSections(tournament.fixtures, matchStates).map(({ heading, fixtures }) => {
+    const items = fixtures.filter((fixture) => matchesSearch(describePairing(fixture), searchText));
+    return { id: heading, heading: joinDetails(heading, items.length), items };
   });
 
   return (
     <>
-      <ScreenList
-        data={items}
-        keyExtractor={(item) => item.id}
-        getItemType={(item) => (item.heading ? 'heading' : 'fixture')}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            {item.heading ? (
-              <SectionTitle>{item.heading}</SectionTitle>
-            ) : (
-              <FixtureControls fixture={item} onOpenDialog={setDialog} />
-            )}
-          </View>
-        )}
+      <SectionedList
+        sections={sections}
+        renderCard={(fixture) => <FixtureControls fixture={fixture} onOpenDialog={setDialog} />}
         empty={<EmptyState {...describeEmptyList({ tab, searchText, tournament })} />}
         {...listProps}
       />
@@ -60,5 +41,3 @@ export function FixtureList({ tournament, tab, searchText, ...listProps }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({ item: { paddingBottom: spacing.md } });

@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
-import { CardRow } from '../../components/ui/Card';
-import { Icon } from '../../components/ui/Icon';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { RowText } from '../../components/ui/RowText';
+import { CardRow } from './Card';
+import { Icon } from './Icon';
+import { IconCircle } from './IconCircle';
+import { RowText } from './RowText';
 
 /** One card of `rows`, each `{icon, tone, title, subtitle}`. A row with `onPress` is a control. */
-export function SettingsRows({ rows }) {
+export function IconRows({ rows }) {
   return (
     <View>
       {rows.map(({ icon, tone, title, subtitle, isLink, onPress }, index) => {
