@@ -30,7 +30,7 @@ test('Home while loading and after a failure', async ({ api, openPhone }) => {
   await expect(phone.getByRole('progressbar').last()).toBeVisible();
   await capture(phone, 'home-loading');
 
-  await phone.route(`${API_URL}/groups`, (route) => route.abort());
+  await phone.route(`${API_URL}/groups`, (route) => route.fulfill({ status: 500 }));
   await phone.reload();
   await expect(phone.getByRole('button', { name: 'Retry' })).toBeVisible();
   await capture(phone, 'home-error');

@@ -2,6 +2,8 @@ import { addEventListener, configure, refresh } from '@react-native-community/ne
 import { AppState } from 'react-native';
 import { create } from 'zustand';
 
+import { MIN_RECONNECTION_INTERVAL_MS } from '../config/timing';
+
 // `isConnected` comes from the device; `isServerReachable` from the latest request or frame.
 export const useNetworkStore = create(() => ({ isConnected: true, isServerReachable: true }));
 
@@ -28,12 +30,35 @@ export function watchConnectivity() {
   };
 }
 
-/** Calls `listener` when the device or the server is back. Returns a function that unsubscribes. */
+/**
+ * Calls `listener` when the device or the server is back. Returns a function that unsubscribes.
+ *
+ * On a lossy connection the server is back after every failed request, and a listener that sends
+ * requests would loop. Those calls are therefore `MIN_RECONNECTION_INTERVAL_MS` apart.
+ */
 export function subscribeToReconnection(listener) {
-  return useNetworkStore.subscribe((state, previousState) => {
+  let nextCallTime = 0;
+  let timer;
+
+  function callListener() {
+    nextCallTime = Date.now() + MIN_RECONNECTION_INTERVAL_MS;
+    listener();
+  }
+
+  const unsubscribe = useNetworkStore.subscribe((state, previousState) => {
     const isRestored = (key) => state[key] && !previousState[key];
-    if (isRestored('isConnected') || isRestored('isServerReachable')) listener();
+    if (!isRestored('isConnected') && !isRestored('isServerReachable')) return;
+
+    clearTimeout(timer);
+    const delayMs = isRestored('isConnected') ? 0 : nextCallTime - Date.now();
+    if (delayMs > 0) timer = setTimeout(callListener, delayMs);
+    else callListener();
   });
+
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
 }
 
 export function useIsOffline() {

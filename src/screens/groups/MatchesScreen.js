@@ -24,11 +24,11 @@ export function MatchesScreen({ navigation }) {
   const header = (
     <>
       <GroupHero group={group} liveCount={liveMatches.length} />
-      <OwnPromptSection groupId={group.id} collapsedCount={1} />
       {liveMatches.length > 0 && <SectionTitle>Live now</SectionTitle>}
       {liveMatches.map((match) => (
         <LiveMatchCard key={match.id} match={match} />
       ))}
+      <OwnPromptSection groupId={group.id} collapsedCount={1} />
       <SectionTitle>Recent</SectionTitle>
     </>
   );
