@@ -1,4 +1,4 @@
-"""The Redis channel layer, with calls that end when they are cancelled.
+"""The Redis channel layer, with calls that end and release their memory when they are cancelled.
 
 redis-py writes each command inside `asyncio.wait_for`. Before Python 3.12, that function discards
 a cancellation which arrives just as the write completes, and the call continues. A consumer that
@@ -18,7 +18,15 @@ Result = TypeVar("Result")
 
 class CancellableChannelLayer(RedisChannelLayer):
     async def receive(self, channel: str) -> Any:
-        return await run_cancellably(super().receive(channel))
+        try:
+            return await run_cancellably(super().receive(channel))
+        except asyncio.CancelledError:
+            # The consumer has closed. The base class would keep its buffer for ever, and creates
+            # it again for a message that is already in Redis, for up to `expiry` seconds.
+            self.receive_buffer.pop(channel, None)
+            loop = asyncio.get_running_loop()
+            loop.call_later(self.expiry, self.receive_buffer.pop, channel, None)
+            raise
 
     async def group_send(self, group: str, message: dict[str, Any]) -> None:
         await run_cancellably(super().group_send(group, message))
