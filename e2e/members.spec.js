@@ -1,11 +1,12 @@
 import { expect, test } from './support';
 import { getButton } from './support/locators';
+import { tapWhenSettled } from './support/sheets';
 import { signUp } from './support/signUp';
 
 const getMembersPath = (group) => `/groups/${group.id}/members`;
 
 async function tapButtons(phone, ...names) {
-  for (const name of names) await getButton(phone, name).tap();
+  for (const name of names) await tapWhenSettled(getButton(phone, name));
 }
 
 async function openMembersOnTwoPhones({ api, openPhone }) {
@@ -22,7 +23,7 @@ test('acceptance check 7: a format that an admin unticks is disabled in New matc
   const { samPhone, priyaPhone } = await openMembersOnTwoPhones({ api, openPhone });
 
   await tapButtons(samPhone, 'Manage Priya Shah');
-  await samPhone.getByRole('checkbox', { name: 'Race to 9' }).tap();
+  await tapWhenSettled(samPhone.getByRole('checkbox', { name: 'Race to 9' }));
   await expect(priyaPhone.getByText('You · All but Race 9')).toBeVisible();
   await tapButtons(priyaPhone, 'New match', 'Sam Carter');
 

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { getButton } from './locators';
+import { tapWhenSettled } from './sheets';
 
 export function getScoreHalf(phone, player) {
   return phone.getByRole('button', { name: new RegExp(`^${player.display_name}, \\d racks?$`) });
@@ -17,7 +18,7 @@ export async function scoreRack(phone, winner, optionLabel = 'Won rack') {
   const option = getButton(phone, optionLabel);
   const acknowledgement = getButton(phone, 'Yes, add another rack');
   await expect(option.or(acknowledgement)).toBeVisible();
-  if (await acknowledgement.isVisible()) await acknowledgement.tap();
-  await option.tap();
+  if (await acknowledgement.isVisible()) await tapWhenSettled(acknowledgement);
+  await tapWhenSettled(option);
   await expect(option).toBeHidden();
 }
