@@ -14,6 +14,7 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from asgiref.sync import sync_to_async
+from autobahn.exception import Disconnected
 from channels.consumer import get_handler_name
 from channels.generic.websocket import AsyncWebsocketConsumer
 from django.db import OperationalError, close_old_connections
@@ -85,6 +86,9 @@ class AuthenticatedConsumer(AsyncWebsocketConsumer):
             # The app polls while its socket is closed, which needs no Redis.
             logger.warning("Closing the socket, because a backing service failed: %r", error)
             await self.close(SERVICE_UNAVAILABLE_CLOSE_CODE)
+        except Disconnected:
+            # Daphne raises this for a frame that is sent during the closing handshake.
+            logger.debug("The socket closed before a frame was sent.")
 
         # After a failure here, the subscriptions end at the channel layer's `group_expiry`.
         with suppress(*BACKING_SERVICE_ERRORS):

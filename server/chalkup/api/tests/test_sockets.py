@@ -1,10 +1,14 @@
+from unittest.mock import ANY, AsyncMock
 from uuid import uuid4
 
 import pytest
+from autobahn.exception import Disconnected
 from channels.layers import channel_layers
 from django.utils import timezone
 
 from chalkup.accounts.tokens import issue_token
+from chalkup.api.consumers import MatchConsumer
+from chalkup.core.publishing import get_match_topic
 from testing.api import (
     delete_member,
     get_match,
@@ -208,3 +212,17 @@ async def test_sign_out_closes_only_that_devices_socket(open_socket, admin):
     assert await socket.receive_close_code() == ACCESS_DENIED_CLOSE_CODE
     await other_socket.send_heartbeat()
     assert (await other_socket.receive_frame())["type"] == "pong"
+
+
+async def test_socket_that_closes_during_a_send_ends_its_subscriptions(
+    open_socket, match_path, live_match, player_a, monkeypatch
+):
+    socket = await open_socket(match_path, player_a)
+    group_discard = AsyncMock()
+    monkeypatch.setattr(channel_layers["default"], "group_discard", group_discard)
+    monkeypatch.setattr(MatchConsumer, "send", AsyncMock(side_effect=Disconnected))
+
+    await socket.send_heartbeat()
+    await socket.wait(TIMEOUT_SECONDS)
+
+    group_discard.assert_any_await(get_match_topic(live_match.id), ANY)
