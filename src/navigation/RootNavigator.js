@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import {
   DefaultTheme,
   NavigationContainer,
@@ -11,6 +10,7 @@ import { NotificationListener } from './NotificationListener';
 import { SignedInStack } from './SignedInStack';
 import { useAcceptedRequests } from './useAcceptedRequests';
 import { useLinking } from './useLinking';
+import { SheetProvider } from '../components/ui/SheetProvider';
 import { useNeedsDisplayName } from '../hooks/queries/profile';
 import { useMatchSession } from '../hooks/useMatchSession';
 import { useTheme } from '../hooks/useTheme';
@@ -51,10 +51,10 @@ export function RootNavigator({ onReady }) {
       documentTitle={{ enabled: false }}
       onReady={onReady}
     >
-      <BottomSheetModalProvider>
+      <SheetProvider>
         {profileId ? <SignedInStack /> : <SignedOutStack />}
         {isOnboarded && <NotificationListener navigationRef={navigationRef} />}
-      </BottomSheetModalProvider>
+      </SheetProvider>
     </NavigationContainer>
   );
 }

@@ -12,6 +12,7 @@ import Animated, { clamp, useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
+import { useRegisterOpenSheet } from './SheetProvider';
 import { useOnBlur } from '../../hooks/useOnBlur';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
@@ -63,6 +64,7 @@ export function Sheet({ title, label = title, onClose, children }) {
   const onCloseRef = useRef(null);
   const closeSheet = useCallback(() => onCloseRef.current?.(), []);
   useOnBlur(closeSheet);
+  useRegisterOpenSheet();
 
   useLayoutEffect(() => {
     onCloseRef.current = onClose;

@@ -51,6 +51,24 @@ describe('a sheet', () => {
     expect(dismiss).toHaveBeenCalledTimes(1);
   });
 
+  test('hides the screen behind it from screen readers', async () => {
+    await renderScoreboard();
+
+    await pressButton('Sam Carter, 0 racks');
+
+    expect(screen.queryByRole('button', { name: 'Loss by Default' })).toBeNull();
+  });
+
+  test('returns the screen to screen readers when it closes', async () => {
+    server.onPost('/matches/match/racks').networkError();
+    await renderScoreboard();
+    await pressButton('Sam Carter, 0 racks');
+
+    await pressButton('Won rack');
+
+    expect(screen.getByRole('button', { name: 'Loss by Default' })).toBeOnTheScreen();
+  });
+
   test('hides the keyboard, which would cover it', async () => {
     const dismiss = jest.spyOn(Keyboard, 'dismiss');
     await renderScoreboard();
