@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
+import { AddGroupButtons } from './AddGroupButtons';
 import { GroupCard } from './GroupCard';
 import { LiveMatchHero } from './LiveMatchHero';
 import { ProfileButton } from './ProfileButton';
@@ -8,7 +8,6 @@ import { WelcomeCard } from './WelcomeCard';
 import { NotificationsButton } from '../../components/notifications/NotificationsButton';
 import { OwnPromptSection, WaitingPromptSection } from '../../components/prompts/PromptSections';
 import { AppText } from '../../components/ui/AppText';
-import { Button, ButtonRow } from '../../components/ui/Button';
 import { CollapsibleList } from '../../components/ui/CollapsibleList';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
@@ -65,27 +64,13 @@ function LiveMatches({ groups }) {
 }
 
 function Groups({ groups }) {
-  const navigation = useNavigation();
   return (
     <>
       <SectionTitle>Your groups</SectionTitle>
       {groups.map((group) => (
         <GroupCard key={group.id} group={group} />
       ))}
-      <ButtonRow>
-        <Button
-          label="Create group"
-          icon="add"
-          variant="secondary"
-          onPress={() => navigation.navigate('CreateGroup')}
-        />
-        <Button
-          label="Join with code"
-          icon="joinCode"
-          variant="secondary"
-          onPress={() => navigation.navigate('JoinGroup')}
-        />
-      </ButtonRow>
+      <AddGroupButtons />
     </>
   );
 }

@@ -1,12 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-
-import { Button } from '../../components/ui/Button';
-import { CardRow } from '../../components/ui/Card';
+import { AddGroupButtons } from './AddGroupButtons';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
-import { IconCircle } from '../../components/ui/IconCircle';
-import { Column } from '../../components/ui/Layout';
-import { RowText } from '../../components/ui/RowText';
+import { IconRows } from '../../components/ui/IconRows';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 
 const FEATURES = [
@@ -32,7 +26,6 @@ const FEATURES = [
 
 /** Home's empty state. */
 export function WelcomeCard() {
-  const navigation = useNavigation();
   return (
     <>
       <HeroCard>
@@ -41,29 +34,10 @@ export function WelcomeCard() {
           title="Rack ’em up"
           subtitle="Start a group for the people you play with, or join theirs with a code."
         />
-        <Column gap="sm">
-          <Button
-            label="Create group"
-            icon="add"
-            onPress={() => navigation.navigate('CreateGroup')}
-          />
-          <Button
-            label="Join with code"
-            icon="joinCode"
-            variant="secondary"
-            onPress={() => navigation.navigate('JoinGroup')}
-          />
-        </Column>
+        <AddGroupButtons isPrimary />
       </HeroCard>
       <SectionTitle>What a group gets</SectionTitle>
-      <View>
-        {FEATURES.map(({ icon, tone, title, subtitle }, index) => (
-          <CardRow key={icon} index={index} count={FEATURES.length}>
-            <IconCircle icon={icon} tone={tone} />
-            <RowText title={title} subtitle={subtitle} />
-          </CardRow>
-        ))}
-      </View>
+      <IconRows rows={FEATURES} />
     </>
   );
 }
