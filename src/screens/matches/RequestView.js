@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { CLOSE_REASONS } from './closeReasons';
-import { DefaultDialog } from './DefaultDialog';
+import { LossByDefaultButton } from './LossByDefaultButton';
 import { MatchHero } from './MatchHero';
 import { MatchMenu } from './MatchMenu';
 import { RequestStatus } from './RequestStatus';
@@ -79,8 +78,7 @@ function RequestActions({ match }) {
 
 function FixtureActions({ match }) {
   const startMutation = useMatchAction(match.id, 'accept');
-  const { disabledReason, buttonProps } = useSyncStatus(match.id);
-  const [isDefaultOpen, setIsDefaultOpen] = useState(false);
+  const { disabledReason } = useSyncStatus(match.id);
   return (
     <>
       {disabledReason && <Hint>Loss by Default {disabledReason}</Hint>}
@@ -89,14 +87,7 @@ function FixtureActions({ match }) {
         isPending={startMutation.isPending}
         onPress={startMutation.mutate}
       />
-      <Button
-        label="Loss by Default"
-        icon="lossByDefault"
-        variant="secondary"
-        {...buttonProps}
-        onPress={() => setIsDefaultOpen(true)}
-      />
-      {isDefaultOpen && <DefaultDialog match={match} onClose={() => setIsDefaultOpen(false)} />}
+      <LossByDefaultButton match={match} />
     </>
   );
 }

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
-import { Button, ButtonRow } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/Button';
 import { LiveChip } from '../../../components/ui/Chip';
 import { Figure } from '../../../components/ui/Figure';
 import { Hint } from '../../../components/ui/Hint';
@@ -15,7 +15,7 @@ import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useTheme } from '../../../hooks/useTheme';
 import { getSides } from '../../../utils/matchSides';
 import { AdminActionNote } from '../AdminActionNote';
-import { DefaultDialog } from '../DefaultDialog';
+import { LossByDefaultButton } from '../LossByDefaultButton';
 import { MatchMenu } from '../MatchMenu';
 import { SyncBanners } from '../SyncBanners';
 import { UndoRackButton } from '../UndoRackButton';
@@ -101,9 +101,8 @@ function SpectatorHint({ match }) {
 }
 
 function ScoringControls({ match }) {
-  const { disabledReason, buttonProps } = useSyncStatus(match.id);
+  const { disabledReason } = useSyncStatus(match.id);
   const hasIcons = !useIsNarrow();
-  const [isDefaultOpen, setIsDefaultOpen] = useState(false);
   return (
     <>
       <Hint>
@@ -112,15 +111,8 @@ function ScoringControls({ match }) {
       </Hint>
       <ButtonRow>
         <UndoRackButton match={match} icon={hasIcons && 'undo'} />
-        <Button
-          label="Loss by Default"
-          icon={hasIcons && 'lossByDefault'}
-          variant="secondary"
-          {...buttonProps}
-          onPress={() => setIsDefaultOpen(true)}
-        />
+        <LossByDefaultButton match={match} hasIcon={hasIcons} />
       </ButtonRow>
-      {isDefaultOpen && <DefaultDialog match={match} onClose={() => setIsDefaultOpen(false)} />}
     </>
   );
 }

@@ -2,11 +2,30 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { MatchActionDialog } from '../../components/matches/MatchActionDialog';
+import { Button } from '../../components/ui/Button';
 import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Monogram } from '../../components/ui/Monogram';
+import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { getSides } from '../../utils/matchSides';
 
-export function DefaultDialog({ match, onClose }) {
+export function LossByDefaultButton({ match, hasIcon = true }) {
+  const { buttonProps } = useSyncStatus(match.id);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Loss by Default"
+        icon={hasIcon && 'lossByDefault'}
+        variant="secondary"
+        {...buttonProps}
+        onPress={() => setIsDialogOpen(true)}
+      />
+      {isDialogOpen && <DefaultDialog match={match} onClose={() => setIsDialogOpen(false)} />}
+    </>
+  );
+}
+
+function DefaultDialog({ match, onClose }) {
   const [loserId, setLoserId] = useState(null);
   return (
     <MatchActionDialog
