@@ -1,11 +1,13 @@
 import { useEffect } from 'react';
 
-import { showToast } from '../services/toast';
+import { hideToast, showToast } from '../services/toast';
 import { useMatchStore } from '../stores/matchStore';
 import { getSides } from '../utils/matchSides';
 
 // Screens on which opening the scoreboard interrupts nothing.
 const IDLE_ROUTE_NAMES = ['Home', 'Matches'];
+
+const getToastId = (matchId) => `accepted:${matchId}`;
 
 function findAcceptedRequest({ profileId, snapshots }, previousState) {
   return Object.values(snapshots).find(
@@ -30,9 +32,23 @@ export function useAcceptedRequests(navigationRef) {
         if (IDLE_ROUTE_NAMES.includes(route.name)) {
           openMatch();
         } else {
-          const title = `${getSides(match)[1].shortName} accepted`;
-          showToast({ title, message: 'Open the scoreboard', icon: 'match', onPress: openMatch });
+          showToast({
+            id: getToastId(match.id),
+            title: `${getSides(match)[1].shortName} accepted`,
+            message: 'Open the scoreboard',
+            icon: 'match',
+            onPress: openMatch,
+          });
         }
+      }),
+    [navigationRef],
+  );
+
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        const matchId = navigationRef.getCurrentRoute()?.params?.matchId;
+        if (matchId) hideToast(getToastId(matchId));
       }),
     [navigationRef],
   );
