@@ -1,6 +1,7 @@
 import { Asset } from 'expo-asset';
 import { Animated, Appearance, BackHandler } from 'react-native';
 
+import { emulateFontScale } from './browserFontScale';
 import { useAuthStore } from '../src/stores/authStore';
 
 /** Supplies what react-native-web lacks. */
@@ -14,6 +15,9 @@ export function setUpBrowserPreview() {
 
   // A page cannot change the browser's appearance.
   Appearance.setColorScheme = () => {};
+
+  const fontScale = localStorage.getItem('fontScale');
+  if (fontScale) emulateFontScale(Number(fontScale));
 
   // The Lottie player would fetch its wasm from a CDN. It is required here, since it needs a DOM.
   const wasmAsset = Asset.fromModule(

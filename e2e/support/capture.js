@@ -1,11 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 
-import { BUILD_DIRECTORY } from './environment';
+import { BUILD_DIRECTORY, SCREENSHOT_FONT_SCALE } from './environment';
 import { expectText } from './locators';
 
 const OUTPUT_DIRECTORY = path.join(BUILD_DIRECTORY, 'screenshots');
 const WIDTH_SUFFIX = process.env.SCREENSHOT_WIDTH ? `-${process.env.SCREENSHOT_WIDTH}` : '';
+const FONT_SCALE_SUFFIX = SCREENSHOT_FONT_SCALE ? `-x${SCREENSHOT_FONT_SCALE}` : '';
 // A looping animation never settles, so the attempts are bounded.
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -14,8 +15,8 @@ export async function capture(phone, name) {
   fs.mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   for (const colorScheme of ['light', 'dark']) {
     await phone.emulateMedia({ colorScheme });
-    const outputPath = path.join(OUTPUT_DIRECTORY, `${name}${WIDTH_SUFFIX}-${colorScheme}.png`);
-    fs.writeFileSync(outputPath, await takeStableScreenshot(phone));
+    const fileName = `${name}${WIDTH_SUFFIX}${FONT_SCALE_SUFFIX}-${colorScheme}.png`;
+    fs.writeFileSync(path.join(OUTPUT_DIRECTORY, fileName), await takeStableScreenshot(phone));
   }
 }
 

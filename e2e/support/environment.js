@@ -60,6 +60,7 @@ module.exports = {
   HOST,
   MAIL_DIRECTORY,
   ROOT_DIRECTORY,
+  SCREENSHOT_FONT_SCALE: process.env.SCREENSHOT_FONT_SCALE,
   SERVER_ENV: {
     DJANGO_SETTINGS_MODULE: 'dev.settings',
     DATABASE_URL: getDatabaseUrl(),

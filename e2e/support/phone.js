@@ -1,5 +1,5 @@
 // A phone is the only page of its own browser context.
-import { APP_URL } from './environment';
+import { APP_URL, SCREENSHOT_FONT_SCALE } from './environment';
 
 const AUTH_STORAGE_KEY = 'chalkup.auth';
 // An iPhone SE has a status bar only; taller iPhones have a cut-out and a home indicator.
@@ -21,6 +21,7 @@ export function createStorageState({ token, id }) {
 export async function emulatePhone(phone) {
   await phone.addInitScript(closeSocketsWhenOffline);
   await phone.addInitScript(registerSystemFont);
+  if (SCREENSHOT_FONT_SCALE) await phone.addInitScript(storeFontScale, SCREENSHOT_FONT_SCALE);
 
   const isSmall = phone.viewportSize().height <= SMALL_PHONE_MAX_HEIGHT;
   const devToolsSession = await phone.context().newCDPSession(phone);
@@ -63,6 +64,11 @@ function closeSocketsWhenOffline() {
       window.addEventListener('offline', () => this.close(), { once: true });
     }
   };
+}
+
+// Runs in the page. `dev/browserPreview.js` reads the value at start-up.
+function storeFontScale(fontScale) {
+  if (location.protocol === 'http:') localStorage.setItem('fontScale', fontScale);
 }
 
 // Runs in the page. Inter, where it is installed, stands in for the phones' system fonts under the
