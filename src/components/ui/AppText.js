@@ -5,7 +5,7 @@ import { typography } from '../../styles/tokens';
 
 const MAX_FONT_SCALE = 2;
 // As in the systems' own text styles, titles grow less than body text, so that words stay whole.
-const MAX_FONT_SIZE = 33;
+const MAX_FONT_SIZE = 32;
 
 /**
  * `variant` is a key of `typography`, and `color` a theme colour. The explicit default of `align`

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Decoration, Row } from './Layout';
 import { RowText } from './RowText';
 import { useTheme } from '../../hooks/useTheme';
 import { darkTheme, withOpacity } from '../../styles/themes';
@@ -18,7 +18,9 @@ export function Banner({ title, message, tone = 'highlight', icon = 'info', chil
   return (
     <View role="alert" style={[styles.banner, toneStyle]}>
       <Row>
-        <Icon name={icon} color={tone} />
+        <Decoration>
+          <Icon name={icon} color={tone} />
+        </Decoration>
         <RowText title={title} subtitle={message} numberOfLines={0} />
       </Row>
       {children}

@@ -1,5 +1,6 @@
 import { CardRow } from './Card';
 import { Icon } from './Icon';
+import { Decoration } from './Layout';
 import { RowText } from './RowText';
 
 const ICONS_BY_ROLE = {
@@ -30,7 +31,7 @@ export function ChoiceRow({
       isDisabled={Boolean(disabledReason)}
       {...props}
     >
-      {leading}
+      <Decoration>{leading}</Decoration>
       <RowText
         title={label}
         subtitle={disabledReason ?? description}

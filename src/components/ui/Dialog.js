@@ -6,6 +6,7 @@ import { ErrorText } from './ErrorText';
 import { FormScrollView } from './FormScrollView';
 import { IconCircle } from './IconCircle';
 import { Column } from './Layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOnBlur } from '../../hooks/useOnBlur';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
@@ -29,6 +30,7 @@ export function Dialog({
   children,
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   // A modal would stay above the next screen.
   useOnBlur(onCancel);
 
@@ -42,7 +44,7 @@ export function Dialog({
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <FormScrollView contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={[styles.content, isLargeText && styles.wideContent]}>
           <View style={styles.dialog}>
             <Column gap="sm" style={styles.header}>
               <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
@@ -81,6 +83,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: 56,
   },
+  wideContent: { paddingHorizontal: spacing.sm },
   dialog: {
     width: '100%',
     maxWidth: 380,

@@ -45,7 +45,7 @@ export function HeroText({ label, title, subtitle, align }) {
   return (
     <View style={styles.text}>
       {Boolean(label) && (
-        <AppText variant="label" color="secondaryText" align={align}>
+        <AppText variant="label" color="secondaryText" align={align} maxFontSizeMultiplier={1.5}>
           {label}
         </AppText>
       )}

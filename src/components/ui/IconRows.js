@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { CardRow } from './Card';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
+import { Decoration } from './Layout';
 import { RowText } from './RowText';
 
 /** One card of `rows`, each `{icon, tone, title, subtitle}`. A row with `onPress` is a control. */
@@ -17,7 +18,9 @@ export function IconRows({ rows }) {
         };
         return (
           <CardRow key={title} index={index} count={rows.length} {...controlProps}>
-            <IconCircle icon={icon} tone={tone} size={36} />
+            <Decoration>
+              <IconCircle icon={icon} tone={tone} size={36} />
+            </Decoration>
             <RowText title={title} subtitle={subtitle} numberOfLines={0} />
             {onPress && (
               <Icon name={isLink ? 'externalLink' : 'chevronRight'} color="secondaryText" />

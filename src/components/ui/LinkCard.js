@@ -1,7 +1,7 @@
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Row } from './Layout';
+import { Decoration, Row } from './Layout';
 import { RowText } from './RowText';
 
 /** A card that opens another screen. Other props go to `Card`. */
@@ -9,7 +9,9 @@ export function LinkCard({ icon, title, subtitle, ...props }) {
   return (
     <Card {...props}>
       <Row>
-        <IconCircle icon={icon} tone="highlight" />
+        <Decoration>
+          <IconCircle icon={icon} tone="highlight" />
+        </Decoration>
         <RowText title={title} subtitle={subtitle} />
         <Icon name="chevronRight" color="secondaryText" />
       </Row>

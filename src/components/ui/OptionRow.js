@@ -1,4 +1,5 @@
 import { IconCircle } from './IconCircle';
+import { Decoration } from './Layout';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -15,7 +16,9 @@ export function OptionRow({ icon, tone = 'text', label, description, isDisabled,
       onPress={onPress}
       style={styles.row}
     >
-      <IconCircle icon={icon} tone={isDisabled ? 'secondaryText' : tone} />
+      <Decoration>
+        <IconCircle icon={icon} tone={isDisabled ? 'secondaryText' : tone} />
+      </Decoration>
       <RowText
         title={label}
         subtitle={description}

@@ -14,6 +14,8 @@ import { createStylesHook } from '../../hooks/useTheme';
 import { useIsOffline } from '../../stores/networkStore';
 import { spacing } from '../../styles/tokens';
 
+const MAX_SHORT_TITLE_LENGTH = 24;
+
 /**
  * A screen's frame: safe areas, the header with Back and `actions`, the offline banner, keyboard
  * avoidance, and a `footer` for the primary action. `title` is a string or an element.
@@ -66,16 +68,18 @@ export function Screen({
   );
 }
 
+// As in the systems' own navigation bars, the title grows little with the text size.
 function ScreenTitle({ children }) {
+  const isLong = children.length > MAX_SHORT_TITLE_LENGTH;
   // A single word shrinks to fit beside the header's buttons, instead of breaking.
   const isSingleWord = !children.includes(' ');
   return (
     <AppText
       role="heading"
-      variant="heading"
-      numberOfLines={isSingleWord ? 1 : 2}
+      variant={isLong ? 'bodyStrong' : 'heading'}
+      numberOfLines={isSingleWord ? 1 : 3}
       adjustsFontSizeToFit={isSingleWord}
-      maxFontSizeMultiplier={1.4}
+      maxFontSizeMultiplier={1.2}
     >
       {children}
     </AppText>

@@ -23,7 +23,7 @@ export function SearchField({ label, value, onChange }) {
         enterKeyHint="search"
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.secondaryText}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={1.6}
         style={styles.input}
       />
       {value !== '' && (
@@ -43,7 +43,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, color: colors.text, fontSize: 16 },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: spacing.sm,
+    color: colors.text,
+    fontSize: 16,
+  },
   clearButton: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

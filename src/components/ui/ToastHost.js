@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
-import { Row } from './Layout';
+import { Decoration, Row } from './Layout';
 import { RowText } from './RowText';
 import { Touchable } from './Touchable';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -31,7 +31,9 @@ function Toast({ message }) {
         onPress={handlePress}
       >
         <Row role="alert" style={styles.toast}>
-          <IconCircle icon={message.iconName} tone={message.tone} size={36} />
+          <Decoration>
+            <IconCircle icon={message.iconName} tone={message.tone} size={36} />
+          </Decoration>
           <RowText title={message.message} subtitle={message.description} numberOfLines={4} />
           {message.onPress && <Icon name="chevronRight" color="secondaryText" />}
         </Row>

@@ -10,7 +10,7 @@ import { Monogram } from '../../components/ui/Monogram';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { StatTile } from '../../components/ui/StatTile';
+import { StatTile, StatTileRow } from '../../components/ui/StatTile';
 import { PROMOTION_PERCENT } from '../../config/stats';
 import { useGroup } from '../../hooks/queries/groups';
 import { usePlayerStats } from '../../hooks/queries/stats';
@@ -61,11 +61,11 @@ function PlayerHero({ groupId, stats }) {
           <HeroText title={stats.display_name} subtitle={subtitle} />
         </Fill>
       </Row>
-      <Row gap="sm">
+      <StatTileRow>
         <StatTile label="Played" value={stats.played} />
         <StatTile label="Won" value={stats.won} />
         <StatTile label="Win rate" value={formatWinRate(stats)} color={winRateColor} />
-      </Row>
+      </StatTileRow>
     </HeroCard>
   );
 }
@@ -74,10 +74,10 @@ function PlayerHistory({ groupId, stats }) {
   return (
     <>
       <RecentResults results={stats.recent_results} />
-      <Row gap="sm">
+      <StatTileRow>
         <StatTile label="Current streak" value={formatStreak(stats.current_streak)} />
         <StatTile label="Best streak" value={formatStreak(stats.best_streak)} />
-      </Row>
+      </StatTileRow>
       <PlayerTitles groupId={groupId} profileId={stats.profile_id} />
       <SectionTitle>Special events</SectionTitle>
       <EventTotals groupId={groupId} stats={stats} />

@@ -11,7 +11,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { StatTile } from '../../components/ui/StatTile';
+import { StatTile, StatTileRow } from '../../components/ui/StatTile';
 import { Touchable } from '../../components/ui/Touchable';
 import { FORMATS } from '../../config/formats';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
@@ -41,11 +41,11 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
     <>
       <TournamentHero tournament={tournament} isAdmin={isAdmin}>
         {isInviting && (
-          <Row gap="sm">
+          <StatTileRow>
             <StatTile label="Playing" value={tournament.entrant_count} color="success" />
             <StatTile label="Waiting" value={tournament.pending_count} />
             <StatTile label="Declined" value={declinedCount} />
-          </Row>
+          </StatTileRow>
         )}
       </TournamentHero>
       {isInviting && (

@@ -1,10 +1,9 @@
 import { HeroCard, HeroText } from '../../../components/ui/HeroCard';
 import { Hint } from '../../../components/ui/Hint';
 import { IconRows } from '../../../components/ui/IconRows';
-import { Row } from '../../../components/ui/Layout';
 import { QueryPlaceholder } from '../../../components/ui/QueryBoundary';
 import { ScreenContent } from '../../../components/ui/Screen';
-import { StatTile } from '../../../components/ui/StatTile';
+import { StatTile, StatTileRow } from '../../../components/ui/StatTile';
 import { FORMATS } from '../../../config/formats';
 import { SEEDINGS, TOURNAMENT_TYPES } from '../../../config/tournaments';
 import { useTournamentPreview } from '../../../hooks/queries/tournaments';
@@ -66,11 +65,11 @@ export function ReviewStep({ header, draft }) {
           title={draft.name.trim()}
           subtitle={FORMATS[draft.format].label}
         />
-        <Row gap="sm">
+        <StatTileRow>
           <StatTile label="Players" value={entrantCount} />
           <StatTile label="Matches" value={preview?.match_count ?? '–'} />
           <StatTile label="Byes" value={preview?.bye_count ?? '–'} />
-        </Row>
+        </StatTileRow>
       </HeroCard>
       {facts ? (
         <IconRows rows={facts} />
