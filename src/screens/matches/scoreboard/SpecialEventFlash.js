@@ -35,6 +35,11 @@ const KEYFRAMES_BY_KIND = {
   default: { x: ZERO_OFFSETS, y: [70, 0, 0, 0, 0, 0], degrees: [0, -14, 12, -7, 0, 0] },
 };
 
+function getOpacity(progress) {
+  'worklet';
+  return interpolate(progress, [0, 0.08, 0.85, 1], [0, 1, 1, 0]);
+}
+
 /** Celebrates `event` over the screen without blocking touches, then calls `onEnd`. */
 export function SpecialEventFlash({ event, onEnd }) {
   const { label, icon, color } = SPECIAL_EVENTS[event.kind];
@@ -51,8 +56,9 @@ export function SpecialEventFlash({ event, onEnd }) {
     return () => clearTimeout(timer);
   }, [isMotionReduced, progress]);
 
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: getOpacity(progress.get()) }));
   const cardStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(progress.get(), [0, 0.08, 0.85, 1], [0, 1, 1, 0]),
+    opacity: getOpacity(progress.get()),
     transform: [{ scale: interpolate(progress.get(), [0, 0.1, 0.18, 1], [0.8, 1.04, 1, 1]) }],
   }));
   const rippleStyle = useAnimatedStyle(() => ({
@@ -71,6 +77,7 @@ export function SpecialEventFlash({ event, onEnd }) {
   return (
     <ThemeContext value={darkTheme}>
       <View aria-hidden style={styles.overlay}>
+        <Animated.View style={[styles.scrim, scrimStyle]} />
         <Animated.View
           style={[styles.card, { borderColor: withOpacity(accentColor, 0.7) }, cardStyle]}
         >
@@ -99,6 +106,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     pointerEvents: 'none',
+  },
+  scrim: {
+    position: 'absolute',
+    inset: 0,
+    backgroundColor: withOpacity(darkTheme.colors.background, 0.6),
   },
   card: {
     width: 280,
