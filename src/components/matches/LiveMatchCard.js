@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { ScoreLine } from './ScoreLine';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { describeMatchContext } from '../../utils/matchLabels';
 import { getSides } from '../../utils/matchSides';
 import { AppText } from '../ui/AppText';
@@ -13,6 +15,7 @@ import { Monogram } from '../ui/Monogram';
 
 export function LiveMatchCard({ match: listedMatch }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const match = useDisplayedMatch(listedMatch);
   const [sideA, sideB] = getSides(match);
   return (
@@ -23,26 +26,44 @@ export function LiveMatchCard({ match: listedMatch }) {
     >
       <Row>
         <LiveChip />
-        <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.text}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={isLargeText ? 2 : 1}
+          style={styles.text}
+        >
           {describeMatchContext(match)}
         </AppText>
       </Row>
-      <Row gap="sm">
-        <Player side={sideA} />
-        <Row gap="sm">
-          <Figure size={40} color={sideA.color}>
-            {sideA.score}
-          </Figure>
-          <Figure size={28} color="secondaryText">
-            –
-          </Figure>
-          <Figure size={40} color={sideB.color}>
-            {sideB.score}
-          </Figure>
-        </Row>
-        <Player side={sideB} style={styles.reversed} />
-      </Row>
+      {isLargeText ? (
+        <>
+          <ScoreLine side={sideA} />
+          <ScoreLine side={sideB} />
+        </>
+      ) : (
+        <ScoreRow sideA={sideA} sideB={sideB} />
+      )}
     </Card>
+  );
+}
+
+function ScoreRow({ sideA, sideB }) {
+  return (
+    <Row gap="sm">
+      <Player side={sideA} />
+      <Row gap="sm">
+        <Figure size={40} color={sideA.color}>
+          {sideA.score}
+        </Figure>
+        <Figure size={28} color="secondaryText">
+          –
+        </Figure>
+        <Figure size={40} color={sideB.color}>
+          {sideB.score}
+        </Figure>
+      </Row>
+      <Player side={sideB} style={styles.reversed} />
+    </Row>
   );
 }
 

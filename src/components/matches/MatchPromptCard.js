@@ -8,7 +8,7 @@ import { joinDetails } from '../../utils/text';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
+import { Decoration, Row } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
 import { RowText } from '../ui/RowText';
 
@@ -20,7 +20,9 @@ export function MatchPromptCard({ prompt: { match, group, title, action } }) {
   const subtitle = joinDetails(group?.name, formatTimeAgo(match.ended_at ?? match.created_at));
   const summary = (
     <Row>
-      <Monogram id={opponent.id} name={opponent.name} />
+      <Decoration>
+        <Monogram id={opponent.id} name={opponent.name} />
+      </Decoration>
       <RowText title={title} subtitle={subtitle} />
       {!action && <Icon name="chevronRight" color="secondaryText" />}
     </Row>

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
 import { FORMATS } from '../../config/formats';
 import { CHIP_BY_ENDED_MATCH_STATE } from '../../config/matchChips';
 import { SPECIAL_EVENTS } from '../../config/specialEvents';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatTimeAgo } from '../../utils/dates';
 import { getSidesFrom } from '../../utils/matchSides';
 import { joinDetails } from '../../utils/text';
@@ -12,7 +14,7 @@ import { CardRow } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
-import { Fill, Row } from '../ui/Layout';
+import { Decoration, Fill, Row, StackingRow } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
 
 function listSpecialEvents(match) {
@@ -25,6 +27,7 @@ function listSpecialEvents(match) {
 /** An ended match, as row `index` of `count` in a card. `note` ends its details. */
 export function MatchRow({ match: listedMatch, note, index, count }) {
   const navigation = useNavigation();
+  const lineCount = useIsLargeText() ? 4 : 2;
   const match = useDisplayedMatch(listedMatch);
   const [first, second] = getSidesFrom(match, match.winner_id);
   const verb = match.winner_id ? 'beat' : 'v';
@@ -41,25 +44,8 @@ export function MatchRow({ match: listedMatch, note, index, count }) {
     details,
     ...(chip ? [chip] : events).map((item) => item.label),
   ].join(', ');
-
-  return (
-    <CardRow
-      index={index}
-      count={count}
-      label={label}
-      onPress={() => navigation.navigate('Match', { matchId: match.id })}
-    >
-      <Monogram id={first.id} name={first.name} />
-      <Fill>
-        <AppText numberOfLines={2}>
-          <AppText variant="bodyStrong">{first.shortName}</AppText>
-          <AppText color="secondaryText"> {verb} </AppText>
-          {second.shortName}
-        </AppText>
-        <AppText variant="caption" color="secondaryText" numberOfLines={2}>
-          {details}
-        </AppText>
-      </Fill>
+  const result = (
+    <>
       <Row gap="xs">
         {chip ? (
           <Chip {...chip} />
@@ -70,6 +56,33 @@ export function MatchRow({ match: listedMatch, note, index, count }) {
       <Figure size={24} color={match.state === 'void' ? 'secondaryText' : 'text'}>
         {score}
       </Figure>
+    </>
+  );
+
+  return (
+    <CardRow
+      index={index}
+      count={count}
+      label={label}
+      onPress={() => navigation.navigate('Match', { matchId: match.id })}
+    >
+      <StackingRow trailing={result} style={styles.content}>
+        <Decoration>
+          <Monogram id={first.id} name={first.name} />
+        </Decoration>
+        <Fill>
+          <AppText numberOfLines={lineCount}>
+            <AppText variant="bodyStrong">{first.shortName}</AppText>
+            <AppText color="secondaryText"> {verb} </AppText>
+            {second.shortName}
+          </AppText>
+          <AppText variant="caption" color="secondaryText" numberOfLines={lineCount}>
+            {details}
+          </AppText>
+        </Fill>
+      </StackingRow>
     </CardRow>
   );
 }
+
+const styles = StyleSheet.create({ content: { flex: 1 } });

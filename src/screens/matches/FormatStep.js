@@ -7,7 +7,7 @@ import { ChoiceRow } from '../../components/ui/ChoiceRow';
 import { Figure } from '../../components/ui/Figure';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
 import { Hint } from '../../components/ui/Hint';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Fill, StackingRow } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { SectionTitle } from '../../components/ui/SectionTitle';
@@ -39,6 +39,15 @@ export function FormatStep({ groupId, challenger, opponent, onChangeOpponent }) 
     );
   }
 
+  const changeButton = (
+    <Button
+      label="Change"
+      accessibilityLabel="Change opponent"
+      variant="secondary"
+      isCompact
+      onPress={onChangeOpponent}
+    />
+  );
   const footer = (
     <>
       {!format && <Hint>You two have no format in common. A group admin can change that.</Hint>}
@@ -55,19 +64,12 @@ export function FormatStep({ groupId, challenger, opponent, onChangeOpponent }) 
     <Screen title="New match" footer={footer}>
       <ScreenContent>
         <HeroCard>
-          <Row>
+          <StackingRow trailing={changeButton}>
             {!isNarrow && <Monogram name={opponent.display_name} tone="playerB" size={48} />}
             <Fill>
               <HeroText label="You play" title={opponent.display_name} />
             </Fill>
-            <Button
-              label="Change"
-              accessibilityLabel="Change opponent"
-              variant="secondary"
-              isCompact
-              onPress={onChangeOpponent}
-            />
-          </Row>
+          </StackingRow>
         </HeroCard>
         <SectionTitle>Format</SectionTitle>
         <View role="radiogroup" aria-label="Format">

@@ -1,5 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
+import { ScoreLine } from '../../components/matches/ScoreLine';
 import { PlayerLink } from '../../components/stats/PlayerLink';
 import { AppText } from '../../components/ui/AppText';
 import { Chip } from '../../components/ui/Chip';
@@ -7,59 +8,101 @@ import { Figure } from '../../components/ui/Figure';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
 import { Column, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
+import { MIN_TOUCH_SIZE } from '../../styles/tokens';
 import { getSides } from '../../utils/matchSides';
 
-/** Both players around the score. `getChip(side)` returns a player's `Chip` props, or null. */
+/** Both players and the score. `getChip(side)` returns a player's `Chip` props, or null. */
 export function MatchHero({ match, label, title, getChip = () => null }) {
-  const [sideA, sideB] = getSides(match);
-  const scoreSize = useIsNarrow() ? 48 : 64;
-  const hasStarted = match.started_at !== null;
+  const isLargeText = useIsLargeText();
+  if (isLargeText) {
+    const hasStarted = match.started_at !== null;
+    const pairing = getSides(match)
+      .map((side) => side.shortName)
+      .join(' v ');
+    return (
+      <HeroCard>
+        <HeroText label={label} title={title} subtitle={!hasStarted && pairing} />
+        {hasStarted && <PlayerLines match={match} getChip={getChip} />}
+      </HeroCard>
+    );
+  }
   return (
     <HeroCard>
       <HeroText label={label} title={title} align="center" />
-      <Row gap="xs" style={styles.players}>
-        <Player groupId={match.group_id} side={sideA} chip={getChip(sideA)} />
-        <Figure size={hasStarted ? scoreSize : 40} color={hasStarted ? 'text' : 'secondaryText'}>
-          {hasStarted ? `${sideA.score}–${sideB.score}` : 'VS'}
-        </Figure>
-        <Player groupId={match.group_id} side={sideB} chip={getChip(sideB)} />
-      </Row>
+      <PlayerColumns match={match} getChip={getChip} />
     </HeroCard>
   );
 }
 
-function Player({ groupId, side, chip }) {
-  const identity = (
-    <Column gap="xs" style={styles.identity}>
-      <Monogram name={side.name} tone={side.color} size={52} />
-      <AppText variant="bodyStrong" align="center" numberOfLines={1}>
-        {side.shortName}
-      </AppText>
-    </Column>
+function PlayerColumns({ match, getChip }) {
+  const [sideA, sideB] = getSides(match);
+  const scoreSize = useIsNarrow() ? 48 : 64;
+  const hasStarted = match.started_at !== null;
+  return (
+    <Row gap="xs" style={styles.players}>
+      <PlayerColumn groupId={match.group_id} side={sideA} chip={getChip(sideA)} />
+      <Figure size={hasStarted ? scoreSize : 40} color={hasStarted ? 'text' : 'secondaryText'}>
+        {hasStarted ? `${sideA.score}–${sideB.score}` : 'VS'}
+      </Figure>
+      <PlayerColumn groupId={match.group_id} side={sideB} chip={getChip(sideB)} />
+    </Row>
   );
+}
+
+function PlayerColumn({ groupId, side, chip }) {
   return (
     <Column gap="xs" style={styles.player}>
-      {side.isMember ? (
-        <PlayerLink
-          groupId={groupId}
-          profileId={side.id}
-          label={`${side.name}’s stats`}
-          style={styles.link}
-        >
-          {identity}
-        </PlayerLink>
-      ) : (
-        identity
-      )}
+      <SideLink groupId={groupId} side={side}>
+        <Column gap="xs" style={styles.identity}>
+          <Monogram name={side.name} tone={side.color} size={52} />
+          <AppText variant="bodyStrong" align="center" numberOfLines={1}>
+            {side.shortName}
+          </AppText>
+        </Column>
+      </SideLink>
       {chip && <Chip {...chip} />}
     </Column>
+  );
+}
+
+function PlayerLines({ match, getChip }) {
+  return getSides(match).map((side) => {
+    const chip = getChip(side);
+    return (
+      <View key={side.id}>
+        <SideLink groupId={match.group_id} side={side}>
+          <ScoreLine side={side} />
+        </SideLink>
+        {chip && (
+          <Row>
+            <Chip {...chip} />
+          </Row>
+        )}
+      </View>
+    );
+  });
+}
+
+/** Opens the side's stats. A former member has none. */
+function SideLink({ groupId, side, children }) {
+  if (!side.isMember) return children;
+  return (
+    <PlayerLink
+      groupId={groupId}
+      profileId={side.id}
+      label={`${side.name}’s stats`}
+      style={styles.link}
+    >
+      {children}
+    </PlayerLink>
   );
 }
 
 const styles = StyleSheet.create({
   players: { marginHorizontal: -8 },
   player: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
-  link: { alignSelf: 'stretch' },
+  link: { alignSelf: 'stretch', justifyContent: 'center', minHeight: MIN_TOUCH_SIZE },
   identity: { alignSelf: 'stretch', alignItems: 'center', paddingHorizontal: 4 },
 });

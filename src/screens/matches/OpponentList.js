@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { CardRow } from '../../components/ui/Card';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Icon } from '../../components/ui/Icon';
+import { Decoration } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { RowText } from '../../components/ui/RowText';
 import { ScreenList } from '../../components/ui/ScreenList';
@@ -45,7 +46,9 @@ export function OpponentList({ opponents, onSelect, onRefresh }) {
           label={item.display_name}
           onPress={() => onSelect(item.profile_id)}
         >
-          <Monogram id={item.profile_id} name={item.display_name} />
+          <Decoration>
+            <Monogram id={item.profile_id} name={item.display_name} />
+          </Decoration>
           <RowText title={item.display_name} />
           <Icon name="chevronRight" color="secondaryText" />
         </CardRow>

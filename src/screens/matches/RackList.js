@@ -4,7 +4,7 @@ import { AppText } from '../../components/ui/AppText';
 import { CardRow } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { Figure } from '../../components/ui/Figure';
-import { Row } from '../../components/ui/Layout';
+import { Decoration, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { SPECIAL_EVENTS } from '../../config/specialEvents';
 import { describeSpecialEvent } from '../../utils/matchLabels';
@@ -35,9 +35,13 @@ export function RackList({ match }) {
             <AppText variant="caption" color="secondaryText" style={styles.number}>
               {number}
             </AppText>
-            <Monogram name={winner.name} tone={winner.color} size={26} />
+            <Decoration>
+              <Monogram name={winner.name} tone={winner.color} size={26} />
+            </Decoration>
             <Row gap="xs" style={styles.details}>
-              <AppText numberOfLines={1}>{winner.shortName}</AppText>
+              <AppText numberOfLines={1} style={styles.name}>
+                {winner.shortName}
+              </AppText>
               {event && (
                 <Chip
                   icon={event.icon}
@@ -59,5 +63,6 @@ export function RackList({ match }) {
 const styles = StyleSheet.create({
   row: { minHeight: 40, gap: 10, paddingVertical: 6 },
   number: { minWidth: 16 },
+  name: { flexShrink: 1 },
   details: { flex: 1, flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -9,6 +9,8 @@ import Animated, {
 
 import { AppText } from '../../components/ui/AppText';
 import { IconCircle } from '../../components/ui/IconCircle';
+import { Decoration } from '../../components/ui/Layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
 
@@ -17,12 +19,15 @@ const PULSE_DURATION_MS = 1800;
 /** Fills the space below the hero with what happens next. It pulses while the request is open. */
 export function RequestStatus({ icon, message, isOpen }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.status}>
-      <View>
-        {isOpen && <Pulse />}
-        <IconCircle icon={icon} tone={isOpen ? 'primary' : 'secondaryText'} size={72} />
-      </View>
+    <View style={[styles.status, isLargeText && styles.wideStatus]}>
+      <Decoration>
+        <View>
+          {isOpen && <Pulse />}
+          <IconCircle icon={icon} tone={isOpen ? 'primary' : 'secondaryText'} size={72} />
+        </View>
+      </Decoration>
       <AppText color="secondaryText" align="center">
         {message}
       </AppText>
@@ -51,6 +56,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: spacing.xl,
     padding: spacing.xl,
   },
+  wideStatus: { padding: 0 },
   ring: {
     position: 'absolute',
     inset: 0,

@@ -1,7 +1,10 @@
+import { StyleSheet } from 'react-native';
+
 import { reportSaveFailure } from './reportSaveFailure';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Column, Row } from '../../components/ui/Layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useMatchQueue } from '../../hooks/useMatchQueue';
 import { useProfileId } from '../../stores/authStore';
 import { useIsOffline } from '../../stores/networkStore';
@@ -43,6 +46,8 @@ export function SyncBanners({ match }) {
 
 function MergedRackBanner({ match, mergedRack }) {
   const profileId = useProfileId();
+  const isLargeText = useIsLargeText();
+  const Container = isLargeText ? Column : Row;
   const { enteredBy, seq, winnerId } = mergedRack;
   const scorerName = enteredBy === profileId ? 'You' : getActorName(match, enteredBy);
   return (
@@ -52,23 +57,24 @@ function MergedRackBanner({ match, mergedRack }) {
       title={`${scorerName} had already recorded rack ${seq}`}
       message={`It counts once, for ${getActorName(match, winnerId)}.`}
     >
-      <Row gap="sm">
+      <Container gap="sm">
         {match.state === 'live' && (
-          <Fill>
-            <Button
-              label="Add as another rack"
-              variant="secondary"
-              isCompact
-              onPress={() => addMergedRack(match.id, mergedRack).catch(reportSaveFailure)}
-            />
-          </Fill>
+          <Button
+            label="Add as another rack"
+            variant="secondary"
+            isCompact
+            onPress={() => addMergedRack(match.id, mergedRack).catch(reportSaveFailure)}
+            style={!isLargeText && styles.addButton}
+          />
         )}
         <Button
           label="Got it"
           isCompact
           onPress={() => dismissMergedRack(match.id, mergedRack).catch(reportSaveFailure)}
         />
-      </Row>
+      </Container>
     </Banner>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { flex: 1 } });

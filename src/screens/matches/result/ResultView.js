@@ -4,6 +4,7 @@ import { Hint } from '../../../components/ui/Hint';
 import { Screen, ScreenContent } from '../../../components/ui/Screen';
 import { SectionTitle } from '../../../components/ui/SectionTitle';
 import { FORMATS } from '../../../config/formats';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useProfileId } from '../../../stores/authStore';
 import { formatDateTime, formatDuration } from '../../../utils/dates';
 import { getActorName, isParticipant } from '../../../utils/matchSides';
@@ -46,6 +47,8 @@ function describeOutcome(match) {
 /** A match that has ended: to confirm, disputed, confirmed or void. */
 export function ResultView({ match }) {
   const profileId = useProfileId();
+  // With large text the actions scroll, because a footer would hide the score that they act on.
+  const isLargeText = useIsLargeText();
   const { title, Actions } = LAYOUT_BY_STATE[match.state];
   const label = [
     FORMATS[match.format].label,
@@ -56,7 +59,7 @@ export function ResultView({ match }) {
     <Screen
       title={title}
       actions={<MatchMenu match={match} />}
-      footer={<Actions match={match} />}
+      footer={!isLargeText && <Actions match={match} />}
       hasOfflineBanner={false}
     >
       <ScreenContent>
@@ -72,6 +75,7 @@ export function ResultView({ match }) {
         )}
         <StateBanner match={match} />
         <AdminActionNote match={match} />
+        {isLargeText && <Actions match={match} />}
         <TournamentLink match={match} />
         {(match.racks.length > 0 || match.winner_id) && <SectionTitle>Rack by rack</SectionTitle>}
         <RackList match={match} />

@@ -6,9 +6,10 @@ import { RackPips } from './RackPips';
 import { RollingScore } from './RollingScore';
 import { AppText } from '../../../components/ui/AppText';
 import { Chip } from '../../../components/ui/Chip';
-import { Fill, Row } from '../../../components/ui/Layout';
+import { Decoration, Fill, Row } from '../../../components/ui/Layout';
 import { Monogram } from '../../../components/ui/Monogram';
 import { Touchable } from '../../../components/ui/Touchable';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../hooks/useTheme';
 import { withOpacity } from '../../../styles/themes';
 import { radii, spacing } from '../../../styles/tokens';
@@ -22,6 +23,7 @@ const MIN_REGULAR_HEIGHT = 150;
  */
 export function ScoreHalf({ match, side, isViewer, onPress }) {
   const { colors, isDark } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isCompact, setIsCompact] = useState(false);
   const color = colors[side.color];
   const opacities = isDark ? [0.3, 0.08] : [0.14, 0.03];
@@ -34,10 +36,12 @@ export function ScoreHalf({ match, side, isViewer, onPress }) {
 
   const identity = (
     <>
-      <Monogram name={side.name} tone={side.color} size={38} />
+      <Decoration>
+        <Monogram name={side.name} tone={side.color} size={38} />
+      </Decoration>
       <Fill>
         <AppText variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-          {side.name}
+          {isLargeText ? side.shortName : side.name}
         </AppText>
       </Fill>
     </>

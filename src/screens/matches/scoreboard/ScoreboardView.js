@@ -23,6 +23,8 @@ import { AbandonBanner } from './AbandonBanner';
 import { RackSheet } from './RackSheet';
 import { ScoreHalf } from './ScoreHalf';
 import { useRecentRemoteRack } from './useRecentRemoteRack';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { spacing } from '../../../styles/tokens';
 
 export function ScoreboardView({ match }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -30,6 +32,9 @@ export function ScoreboardView({ match }) {
   const recentRemoteRack = useRecentRemoteRack(match);
   const [rackWinnerId, setRackWinnerId] = useState(null);
 
+  // With large text the controls scroll, because a footer and a banner would hide both halves.
+  const isLargeText = useIsLargeText();
+  const controls = canScore ? <ScoringControls match={match} /> : <SpectatorHint match={match} />;
   const actions = (
     <>
       <ConnectionIndicator matchId={match.id} />
@@ -41,10 +46,10 @@ export function ScoreboardView({ match }) {
     <Screen
       title={<ScoreboardTitle match={match} />}
       actions={actions}
-      footer={canScore ? <ScoringControls match={match} /> : <SpectatorHint match={match} />}
+      footer={!isLargeText && controls}
       hasOfflineBanner={false}
     >
-      <ScreenContent style={styles.content}>
+      <ScreenContent style={[styles.content, isLargeText && styles.contentWithControls]}>
         <SyncBanners match={match} />
         <AdminActionNote match={match} />
         {isPlayer && match.abandon_requested_by_id && <AbandonBanner match={match} />}
@@ -57,6 +62,7 @@ export function ScoreboardView({ match }) {
             onPress={canScore ? () => setRackWinnerId(side.id) : undefined}
           />
         ))}
+        {isLargeText && controls}
       </ScreenContent>
       {rackWinnerId && (
         <RackSheet
@@ -119,5 +125,6 @@ function ScoringControls({ match }) {
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingBottom: 0 },
+  contentWithControls: { paddingBottom: spacing.md },
   title: { letterSpacing: 1, textTransform: 'uppercase' },
 });
