@@ -6,6 +6,7 @@ import { Card } from '../../../components/ui/Card';
 import { Figure } from '../../../components/ui/Figure';
 import { Icon } from '../../../components/ui/Icon';
 import { PLAN_NAMES } from '../../../config/plans';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { getTint } from '../../../styles/themes';
 import { spacing } from '../../../styles/tokens';
@@ -17,42 +18,65 @@ const SYMBOL_BY_VALUE = new Map([
   [false, { icon: 'remove', color: 'secondaryText', text: 'no' }],
 ]);
 
-/** Every limit of every plan. The selected plan's column and the row of `reason` stand out. */
+/**
+ * Every limit of every plan. The selected plan's column and the row of `reason` stand out. With
+ * large text each cell names its plan, because a heading row would scroll away.
+ */
 export function PlanComparison({ plans, currentPlanId, selectedPlanId, reason }) {
   const styles = useStyles();
-  const renderCells = (renderContent) =>
-    plans.map((plan) => (
-      <View key={plan.id} style={[styles.cell, plan.id === selectedPlanId && styles.selectedCell]}>
-        {renderContent(plan)}
-      </View>
-    ));
+  const isLargeText = useIsLargeText();
+  const renderCells = (renderContent) => (
+    <View style={styles.row}>
+      {plans.map((plan) => (
+        <View
+          key={plan.id}
+          style={[
+            styles.cell,
+            isLargeText && styles.wideCell,
+            plan.id === selectedPlanId && styles.selectedCell,
+          ]}
+        >
+          {renderContent(plan)}
+        </View>
+      ))}
+    </View>
+  );
 
   return (
     <Card style={styles.table}>
-      <View accessible aria-label={`Your plan is ${PLAN_NAMES[currentPlanId]}`} style={styles.row}>
-        <AppText variant="label" color="secondaryText" style={styles.rowLabel}>
-          Compare
-        </AppText>
-        {renderCells((plan) => (
-          <PlanHeading planId={plan.id} isCurrent={plan.id === currentPlanId} />
-        ))}
-      </View>
+      {!isLargeText && (
+        <View
+          accessible
+          aria-label={`Your plan is ${PLAN_NAMES[currentPlanId]}`}
+          style={styles.row}
+        >
+          <AppText variant="label" color="secondaryText" style={styles.rowLabel}>
+            Compare
+          </AppText>
+          {renderCells((plan) => (
+            <PlanHeading planId={plan.id} isCurrent={plan.id === currentPlanId} />
+          ))}
+        </View>
+      )}
       {Object.entries(LIMITS).map(([key, limit]) => (
         <View
           key={key}
           accessible
           aria-label={describeRow(limit, plans)}
-          style={[styles.row, styles.limitRow]}
+          style={[!isLargeText && styles.row, styles.limitRow]}
         >
           <AppText
             variant={key === reason ? 'captionStrong' : 'caption'}
             color={key === reason ? 'highlight' : 'text'}
-            style={styles.rowLabel}
+            style={isLargeText ? styles.stackedLabel : styles.rowLabel}
           >
             {limit.label}
           </AppText>
           {renderCells((plan) => (
-            <LimitValue value={plan[limit.field]} />
+            <>
+              {isLargeText && <PlanHeading planId={plan.id} />}
+              <LimitValue value={plan[limit.field]} />
+            </>
           ))}
         </View>
       ))}
@@ -93,6 +117,8 @@ const useStyles = createStylesHook((theme) => ({
   row: { minHeight: 40, flexDirection: 'row' },
   limitRow: { borderTopWidth: 1, borderColor: theme.colors.border },
   rowLabel: { flex: 1, alignSelf: 'center', paddingLeft: 14, paddingVertical: spacing.xs },
+  stackedLabel: { paddingHorizontal: 14, paddingVertical: spacing.sm },
   cell: { width: 58, alignItems: 'center', justifyContent: 'center', paddingVertical: spacing.sm },
+  wideCell: { flex: 1 },
   selectedCell: { backgroundColor: getTint(theme, 'primary') },
 }));

@@ -5,6 +5,7 @@ import { Figure } from '../../../components/ui/Figure';
 import { Icon } from '../../../components/ui/Icon';
 import { Column, Fill, Row } from '../../../components/ui/Layout';
 import { PLAN_NAMES } from '../../../config/plans';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { createStylesHook } from '../../../hooks/useTheme';
 import { getTint } from '../../../styles/themes';
 import { spacing } from '../../../styles/tokens';
@@ -14,8 +15,9 @@ const TAGLINES = { player: 'Unlimited play', club: 'For bigger groups' };
 /** The paid plans, each with the store's price once `offers` has it. */
 export function PlanPicker({ offers, selectedPlanId, onSelect }) {
   const styles = useStyles();
+  const Container = useIsLargeText() ? Column : Row;
   return (
-    <Row role="radiogroup" aria-label="Plan" gap="sm" style={styles.picker}>
+    <Container role="radiogroup" aria-label="Plan" gap="sm" style={styles.picker}>
       {Object.keys(TAGLINES).map((planId) => (
         <PlanOption
           key={planId}
@@ -25,12 +27,13 @@ export function PlanPicker({ offers, selectedPlanId, onSelect }) {
           onPress={() => onSelect(planId)}
         />
       ))}
-    </Row>
+    </Container>
   );
 }
 
 function PlanOption({ planId, offer, isSelected, onPress }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const name = PLAN_NAMES[planId];
   const period = offer && formatPeriod(offer.period);
   return (
@@ -39,7 +42,7 @@ function PlanOption({ planId, offer, isSelected, onPress }) {
       label={offer ? `${name}, ${offer.price} ${period}` : name}
       aria-checked={isSelected}
       onPress={onPress}
-      style={[styles.option, isSelected && styles.selectedOption]}
+      style={[styles.option, !isLargeText && styles.cell, isSelected && styles.selectedOption]}
     >
       <Column gap="xs">
         <Row gap="xs">
@@ -69,8 +72,8 @@ function PlanOption({ planId, offer, isSelected, onPress }) {
 
 const useStyles = createStylesHook((theme) => ({
   picker: { alignItems: 'stretch' },
+  cell: { flex: 1 },
   option: {
-    flex: 1,
     justifyContent: 'space-between',
     gap: spacing.xs,
     padding: spacing.md,
