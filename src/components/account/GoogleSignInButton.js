@@ -52,6 +52,7 @@ const useStyles = createStylesHook(({ isDark }) => {
       justifyContent: 'center',
       gap: spacing.md,
       paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
       borderRadius: radii.button,
       borderWidth: 1,
       borderColor: brandColors.stroke,

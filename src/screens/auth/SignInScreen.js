@@ -39,7 +39,12 @@ export function SignInScreen({ navigation }) {
           <AppText role="heading" variant="display">
             Chalkup
           </AppText>
-          <AppText color="secondaryText" align="center">
+          <AppText
+            color="secondaryText"
+            align="center"
+            maxFontSizeMultiplier={1.5}
+            style={styles.tagline}
+          >
             Live scores, leaderboards and tournaments for your pool group.
           </AppText>
         </View>
@@ -83,6 +88,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.xl,
   },
+  tagline: { maxWidth: 310 },
 });

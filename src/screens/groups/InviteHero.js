@@ -4,26 +4,28 @@ import { InviteSheet } from './InviteSheet';
 import { JoinCode } from './JoinCode';
 import { Button } from '../../components/ui/Button';
 import { HeroCard } from '../../components/ui/HeroCard';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Fill, StackingRow } from '../../components/ui/Layout';
 
 /** The join code and the Invite button, above `children`. */
 export function InviteHero({ group, children }) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const inviteButton = (
+    <Button
+      label="Invite"
+      icon="share"
+      variant="secondary"
+      isCompact
+      onPress={() => setIsSheetOpen(true)}
+    />
+  );
   return (
     <>
       <HeroCard>
-        <Row>
+        <StackingRow trailing={inviteButton}>
           <Fill>
             <JoinCode code={group.join_code} size={32} />
           </Fill>
-          <Button
-            label="Invite"
-            icon="share"
-            variant="secondary"
-            isCompact
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </Row>
+        </StackingRow>
         {children}
       </HeroCard>
       {isSheetOpen && <InviteSheet group={group} onClose={() => setIsSheetOpen(false)} />}

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Card } from '../../components/ui/Card';
 import { CountBadge } from '../../components/ui/CountBadge';
 import { Icon } from '../../components/ui/Icon';
-import { Row } from '../../components/ui/Layout';
+import { Decoration, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { RowText } from '../../components/ui/RowText';
 import { formatCount, joinDetails } from '../../utils/text';
@@ -23,11 +23,15 @@ export function GroupCard({ group }) {
       onPress={() => navigation.navigate('Group', { groupId: group.id })}
     >
       <Row>
-        <Monogram id={group.id} name={group.name} size={44} />
+        <Decoration>
+          <Monogram id={group.id} name={group.name} size={44} />
+        </Decoration>
         <RowText title={group.name} subtitle={joinDetails(...details)} />
         <Row gap="xs">
           <CountBadge count={group.unread_count} />
-          <Icon name="chevronRight" color="secondaryText" />
+          <Decoration>
+            <Icon name="chevronRight" color="secondaryText" />
+          </Decoration>
         </Row>
       </Row>
     </Card>

@@ -7,8 +7,9 @@ import { AppText } from '../../components/ui/AppText';
 import { CardRow } from '../../components/ui/Card';
 import { Chip } from '../../components/ui/Chip';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Decoration, Fill, Row } from '../../components/ui/Layout';
 import { Touchable } from '../../components/ui/Touchable';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useProfileId } from '../../stores/authStore';
 import { radii, spacing } from '../../styles/tokens';
@@ -39,6 +40,7 @@ const PENDING_CHIP_BY_MESSAGE_KEY = {
 
 export function NotificationRow({ notification, index, count }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const { read: isRead, outcome, ref_id: refId } = notification;
   const { title, context, icon, tone } = describeNotification(notification, useProfileId());
@@ -58,10 +60,12 @@ export function NotificationRow({ notification, index, count }) {
         onPress={openSubject}
       >
         <Row>
-          <View>
-            <IconCircle icon={icon} tone={tone} />
-            {!isRead && <View style={styles.unreadDot} />}
-          </View>
+          <Decoration>
+            <View>
+              <IconCircle icon={icon} tone={tone} />
+              {!isRead && <View style={[styles.unreadDot, styles.iconCorner]} />}
+            </View>
+          </Decoration>
           <Fill>
             <AppText variant={isRead ? 'body' : 'bodyStrong'}>{title}</AppText>
             <Row gap="xs" style={styles.details}>
@@ -71,6 +75,7 @@ export function NotificationRow({ notification, index, count }) {
               {chip && <Chip {...chip} />}
             </Row>
           </Fill>
+          {isLargeText && !isRead && <View style={[styles.unreadDot, styles.firstLine]} />}
         </Row>
       </Touchable>
       {/* The keys stop a recycled row from inheriting another row's pending request. */}
@@ -88,10 +93,9 @@ const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'column', alignItems: 'stretch', paddingVertical: spacing.md },
   details: { flexWrap: 'wrap', justifyContent: 'space-between' },
   context: { flexShrink: 1 },
+  iconCorner: { position: 'absolute', top: -2, right: -2 },
+  firstLine: { alignSelf: 'flex-start', marginTop: spacing.md },
   unreadDot: {
-    position: 'absolute',
-    top: -2,
-    right: -2,
     width: 14,
     height: 14,
     borderRadius: radii.pill,

@@ -51,7 +51,7 @@ function UnreadSummary() {
   return (
     <Row style={styles.summary}>
       <Fill>
-        <AppText variant="subheading">
+        <AppText variant="subheading" maxFontSizeMultiplier={1.4}>
           {unreadCount > 0 ? `${unreadCount} unread` : 'All caught up'}
         </AppText>
       </Fill>
@@ -62,6 +62,7 @@ function UnreadSummary() {
           isCompact
           isPending={markAllMutation.isPending}
           onPress={markAllMutation.mutate}
+          style={styles.markAllButton}
         />
       )}
     </Row>
@@ -71,4 +72,5 @@ function UnreadSummary() {
 // The minimum height keeps the rows in position when the button disappears.
 const styles = StyleSheet.create({
   summary: { minHeight: MIN_TOUCH_SIZE, marginBottom: -spacing.sm },
+  markAllButton: { paddingRight: 0 },
 });

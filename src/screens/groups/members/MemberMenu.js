@@ -5,7 +5,7 @@ import { FormatCheckboxes } from './FormatCheckboxes';
 import { RemoveMemberDialog, RoleDialog, TransferOwnershipDialog } from './MemberDialogs';
 import { RoleChip } from './RoleChip';
 import { Hint } from '../../../components/ui/Hint';
-import { Row } from '../../../components/ui/Layout';
+import { Decoration, StackingRow } from '../../../components/ui/Layout';
 import { Monogram } from '../../../components/ui/Monogram';
 import { OptionRow } from '../../../components/ui/OptionRow';
 import { RowText } from '../../../components/ui/RowText';
@@ -74,11 +74,15 @@ export function MemberMenu({ group, member, onClose }) {
   }
   return (
     <Sheet label={member.display_name} onClose={onClose}>
-      <Row style={styles.header}>
-        <Monogram id={member.profile_id} name={member.display_name} size={48} />
+      <StackingRow
+        trailing={member.role === 'admin' && <RoleChip group={group} member={member} />}
+        style={styles.header}
+      >
+        <Decoration>
+          <Monogram id={member.profile_id} name={member.display_name} size={48} />
+        </Decoration>
         <RowText title={member.display_name} subtitle={`Joined ${formatDate(member.joined_at)}`} />
-        <RoleChip group={group} member={member} />
-      </Row>
+      </StackingRow>
       <FormatCheckboxes group={group} member={member} />
       {options.map((option) => (
         <OptionRow key={option.label} {...option} onPress={() => setSelectedOption(option)} />

@@ -4,6 +4,7 @@ import { getRoleLabel, RoleChip } from './RoleChip';
 import { PlayerLink } from '../../../components/stats/PlayerLink';
 import { CardRow } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
+import { StackingRow } from '../../../components/ui/Layout';
 import { Monogram } from '../../../components/ui/Monogram';
 import { RowText } from '../../../components/ui/RowText';
 import { Touchable } from '../../../components/ui/Touchable';
@@ -28,6 +29,7 @@ export function MemberRow({ group, member, index, count, onManage }) {
   const { profile_id: profileId, display_name: name } = member;
   const isSelf = profileId === useProfileId();
   const subtitle = `${isSelf ? 'You · ' : ''}${describeFormats(member.allowed_formats)}`;
+  const roleChip = member.role === 'admin' && <RoleChip group={group} member={member} />;
 
   return (
     <CardRow index={index} count={count} style={styles.row}>
@@ -38,8 +40,9 @@ export function MemberRow({ group, member, index, count, onManage }) {
         style={[styles.summary, !onManage && styles.fullWidthSummary]}
       >
         {!isNarrow && <Monogram id={profileId} name={name} />}
-        <RowText title={name} subtitle={subtitle} />
-        <RoleChip group={group} member={member} />
+        <StackingRow trailing={roleChip} style={styles.details}>
+          <RowText title={name} subtitle={subtitle} />
+        </StackingRow>
         {!onManage && <Icon name="chevronRight" color="secondaryText" />}
       </PlayerLink>
       {onManage && (
@@ -61,6 +64,7 @@ const styles = StyleSheet.create({
     paddingLeft: 14,
     paddingVertical: spacing.sm,
   },
+  details: { flex: 1 },
   fullWidthSummary: { paddingRight: spacing.md },
   manageButton: {
     width: MIN_TOUCH_SIZE + spacing.sm,

@@ -5,9 +5,8 @@ export function getRoleLabel(group, member) {
   return member.role === 'admin' ? 'Admin' : 'Member';
 }
 
-/** Draws nothing for a plain member. */
+/** The role of an admin or the owner. A plain member has no chip. */
 export function RoleChip({ group, member }) {
-  if (member.role !== 'admin') return null;
   const tone = member.profile_id === group.owner_id ? 'highlight' : 'primary';
   return <Chip label={getRoleLabel(group, member)} tone={tone} />;
 }
