@@ -31,6 +31,9 @@ test('the Matches tab', async ({ api, openPhone }) => {
   await expect(phone.getByText('Live now')).toBeVisible();
   await expect(phone.getByText('beat').first()).toBeVisible();
   await capture(phone, 'group-matches');
+
+  await phone.getByText('beat').nth(3).scrollIntoViewIfNeeded();
+  await capture(phone, 'group-recent-matches');
 });
 
 test('the group of other players', async ({ api, openPhone }) => {

@@ -15,6 +15,9 @@ test('Home with a result to confirm', async ({ api, openPhone }) => {
   const phone = await openPhone(await api.signIn('tom@example.com'));
   await expect(phone.getByText('Needs you')).toBeVisible();
   await capture(phone, 'home-result-to-confirm');
+
+  await phone.getByRole('button', { name: 'Join with code' }).scrollIntoViewIfNeeded();
+  await capture(phone, 'home-groups');
 });
 
 test('Home without groups', async ({ api, openPhone }) => {
