@@ -72,6 +72,8 @@ test('a new group with long names', async ({ api, openPhone }) => {
   await capture(phone, 'leaderboard-empty');
 
   await api.createMatch({ group, playerA, playerB, state: 'confirmed' });
+  // The reload clears the match's notification banner.
+  await phone.reload();
   await expect(phone.getByText('Top of the table')).toBeVisible();
   await capture(phone, 'leaderboard-long-names');
 

@@ -126,6 +126,8 @@ async function tourStats(context) {
   await getButton(phone, 'Back').tap();
   await phone.getByRole('button', { name: /^1st/ }).tap();
   await inspectText('Last 10', 'player-stats');
+  await inspectButton('Show matches', 'Hide matches', 'player-results');
+  await inspectButton('1 Golden Break', '1 match played', 'event-matches');
 }
 
 async function tourTournament(context) {
@@ -135,14 +137,22 @@ async function tourTournament(context) {
   const doubleLife = await startTournament(club, { name, type: 'double_life' });
   await playFixture(club, (await listReadyFixtures(club, doubleLife))[0]);
   const championship = await startTournament(club, { name, type: 'group_champ', group_size: 3 });
+  const knockout = await startTournament({ ...club, players: club.players.slice(0, 4) }, { name });
+  for (let playedCount = 0; playedCount < 3; playedCount += 1) {
+    await playFixture(club, (await listReadyFixtures(club, knockout))[0]);
+  }
 
   const tour = await startTour(context, club.owner, `/groups/${club.group.id}/create-tournament`);
-  const { inspectText, inspectPath } = tour;
+  const { inspectText, inspectPath, inspectTab } = tour;
   await inspectText('Tournament name', 'create-tournament');
   await inspectPath(`/tournaments/${invitation.id}`, 'more to go', 'tournament-lobby');
   await inspectPath(`/tournaments/${doubleLife.id}`, 'played', 'bracket');
   await inspectPath(`/tournaments/${championship.id}`, 'Group A', 'group-tables');
   await inspectPath(`/tournaments/${championship.id}/organiser`, 'Ready to start', 'organiser');
+  await inspectTab('Players', 'Seed 1', 'organiser-players');
+  await inspectPath(`/tournaments/${knockout.id}`, 'Champion', 'champion');
+  await inspectTab('Placings', '2 wins', 'placings');
+  await inspectPath(`/groups/${club.group.id}/tournaments`, 'Active', 'tournament-list');
 }
 
 export const TOUR_BY_AREA = {

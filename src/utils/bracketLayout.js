@@ -10,6 +10,8 @@ const CAPTION_HEIGHT = 26;
 const MAX_CARD_WIDTH = 220;
 const NARROW_VIEWPORT_WIDTH = 360;
 const NEXT_COLUMN_VISIBLE_WIDTH = 4;
+// With large text one card fills the screen, except for this much of the next column.
+const MIN_TRAILING_CARD_WIDTH = 28;
 const CORNER_RADIUS = 8;
 
 /** Returns the sizes that fit two columns into `viewportWidth` at the default text size. */
@@ -18,10 +20,14 @@ export function getBracketMetrics({ viewportWidth, columnCount, fontScale }) {
   const columnGap = viewportWidth < NARROW_VIEWPORT_WIDTH ? 18 : 28;
   const trailingWidth = columnCount > 2 ? columnGap + NEXT_COLUMN_VISIBLE_WIDTH : MARGIN;
   const pairedCardWidth = (viewportWidth - MARGIN - columnGap - trailingWidth) / 2;
+  const maxScaledWidth = viewportWidth - MARGIN - columnGap - MIN_TRAILING_CARD_WIDTH;
   const cardWidth = Math.floor(
     columnCount === 1
       ? viewportWidth - 2 * MARGIN
-      : Math.min(pairedCardWidth, MAX_CARD_WIDTH) * scale,
+      : Math.min(
+          Math.min(pairedCardWidth, MAX_CARD_WIDTH) * Math.max(fontScale, 1),
+          maxScaledWidth,
+        ),
   );
   const cardHeight = Math.round(CARD_HEIGHT * scale);
   const captionHeight = Math.round(CAPTION_HEIGHT * scale);

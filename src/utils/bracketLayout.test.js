@@ -122,6 +122,12 @@ describe('getBracketMetrics', () => {
     });
   });
 
+  test('widens a card for the largest text but leaves the next column in sight', () => {
+    const { metrics } = buildTree([4, 2, 1], { viewportWidth: 320, fontScale: 3 });
+
+    expect(metrics.cardWidth).toBe(258);
+  });
+
   test('grows the cards with the text size', () => {
     expect(buildTree([2, 1], { fontScale: 1.5 }).metrics.cardHeight).toBe(99);
   });

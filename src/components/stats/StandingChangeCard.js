@@ -12,7 +12,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
-import { Fill, Row } from '../ui/Layout';
+import { Decoration, Fill, Row } from '../ui/Layout';
 import { Skeleton } from '../ui/Skeleton';
 
 /** What a confirmed match changed for the viewer, who played in it. It opens that leaderboard. */
@@ -43,7 +43,9 @@ export function StandingChangeCard({ match }) {
   return (
     <Card label={`What changed for you: ${title}, ${standing}`} onPress={openLeaderboard}>
       <Row>
-        <IconCircle icon={icon} tone={tone} size={48} />
+        <Decoration>
+          <IconCircle icon={icon} tone={tone} size={48} />
+        </Decoration>
         <Fill>
           <AppText variant="label" color="secondaryText">
             What changed for you

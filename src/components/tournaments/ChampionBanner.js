@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 import Svg, { Defs, RadialGradient, Rect, Stop } from 'react-native-svg';
 
 import { CONFETTI_ANIMATION } from './confettiAnimation';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { ThemeContext } from '../../hooks/useTheme';
 import { darkTheme, heroTheme } from '../../styles/themes';
 import { radii, spacing } from '../../styles/tokens';
@@ -16,6 +17,7 @@ const { highlight, surface } = darkTheme.colors;
 
 export function ChampionBanner({ tournament }) {
   const isMotionReduced = useReducedMotion();
+  const isLargeText = useIsLargeText();
   return (
     <ThemeContext value={heroTheme}>
       <View style={styles.banner}>
@@ -42,7 +44,7 @@ export function ChampionBanner({ tournament }) {
             </View>
           )}
         </View>
-        <View accessible style={styles.content}>
+        <View accessible style={[styles.content, isLargeText && styles.wideContent]}>
           <Icon name="trophy" size={64} color="highlight" />
           <AppText variant="label" color="highlight">
             Champion
@@ -73,5 +75,6 @@ const styles = StyleSheet.create({
     aspectRatio: CONFETTI_ANIMATION.w / CONFETTI_ANIMATION.h,
   },
   content: { alignItems: 'center', gap: 2, paddingHorizontal: 36, paddingVertical: 20 },
+  wideContent: { paddingHorizontal: spacing.md },
   ownResult: { marginTop: spacing.sm },
 });

@@ -5,6 +5,7 @@ import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { PlayerLink } from '../stats/PlayerLink';
 import { CardRow } from '../ui/Card';
 import { Figure } from '../ui/Figure';
+import { Decoration, StackingRow } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
 import { RowText } from '../ui/RowText';
 
@@ -16,29 +17,32 @@ export function EntrantRow({ groupId, entrant, index, count, rank, status, subti
   const { profile_id: profileId, display_name: name } = entrant;
   const isViewer = profileId === useProfileId();
   return (
-    <CardRow index={index} count={count} style={styles.row}>
-      <PlayerLink
-        groupId={groupId}
-        profileId={profileId}
-        label={[name, status, subtitle].filter(Boolean).join(', ')}
-        isDisabled={entrant.is_member === false}
-        style={styles.link}
-      >
-        {rank && (
-          <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
-            {rank}
-          </Figure>
-        )}
-        <Monogram id={profileId} name={name} />
-        <RowText title={isViewer ? `${name} (you)` : name} subtitle={subtitle} />
-      </PlayerLink>
-      {children}
+    <CardRow index={index} count={count}>
+      <StackingRow gap="sm" trailing={children} style={styles.content}>
+        <PlayerLink
+          groupId={groupId}
+          profileId={profileId}
+          label={[name, status, subtitle].filter(Boolean).join(', ')}
+          isDisabled={entrant.is_member === false}
+          style={styles.link}
+        >
+          {rank && (
+            <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
+              {rank}
+            </Figure>
+          )}
+          <Decoration>
+            <Monogram id={profileId} name={name} />
+          </Decoration>
+          <RowText title={isViewer ? `${name} (you)` : name} subtitle={subtitle} />
+        </PlayerLink>
+      </StackingRow>{' '}
     </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm },
+  content: { flex: 1 },
   link: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { FixtureRow } from './FixtureRow';
 import { useFixtureMatchStates } from '../../hooks/useFixtureMatch';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useProfileId } from '../../stores/authStore';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
@@ -27,6 +28,7 @@ function formatDifference(difference) {
 /** One group's standings with the qualification line, above its fixtures, which fold away. */
 export function GroupTable({ tournament, table, isInitiallyExpanded }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const fixtures = tournament.fixtures.filter((fixture) => fixture.group_label === table.label);
   const hasLiveMatch = useFixtureMatchStates(fixtures).includes('live');
@@ -39,7 +41,7 @@ export function GroupTable({ tournament, table, isInitiallyExpanded }) {
     <Card style={styles.card}>
       <Row gap="xs" style={styles.heading}>
         <Fill>
-          <AppText role="heading" variant="label">
+          <AppText role="heading" variant="label" maxFontSizeMultiplier={1.5}>
             Group {table.label}
           </AppText>
         </Fill>
@@ -87,7 +89,7 @@ export function GroupTable({ tournament, table, isInitiallyExpanded }) {
       {isExpanded &&
         groupByRound(fixtures).map((round) => (
           <View key={round.name} style={styles.round}>
-            <AppText variant="label" color="secondaryText" align="center">
+            <AppText variant="label" color="secondaryText" align={isLargeText ? 'left' : 'center'}>
               {round.name}
             </AppText>
             {round.fixtures.map((fixture) => (
@@ -102,6 +104,7 @@ export function GroupTable({ tournament, table, isInitiallyExpanded }) {
 function StandingRow({ tournament, row, rank, isFinal, isRanked, isFirstBelowLine }) {
   const styles = useStyles();
   const isViewer = row.profile_id === useProfileId();
+  const isLargeText = useIsLargeText();
   const entrant = tournament.entrants.find((item) => item.profile_id === row.profile_id);
   const name = isViewer ? 'You' : row.display_name;
   const isQualifying = isRanked && row.is_qualifying;
@@ -121,7 +124,11 @@ function StandingRow({ tournament, row, rank, isFinal, isRanked, isFirstBelowLin
       profileId={row.profile_id}
       isDisabled={!entrant.is_member}
       label={label.filter(Boolean).join(', ')}
-      style={[styles.row, isFirstBelowLine && styles.qualificationLine]}
+      style={[
+        styles.row,
+        isLargeText && styles.wrappingRow,
+        isFirstBelowLine && styles.qualificationLine,
+      ]}
     >
       <View style={[styles.marker, isQualifying && styles.qualifying]} />
       <Figure size={19} color="secondaryText" style={styles.rank}>
@@ -130,19 +137,21 @@ function StandingRow({ tournament, row, rank, isFinal, isRanked, isFirstBelowLin
       <AppText
         variant={isQualifying ? 'bodyStrong' : 'body'}
         color={isViewer ? 'primary' : nameColor}
-        numberOfLines={1}
+        numberOfLines={isLargeText ? 3 : 2}
         style={[styles.name, row.is_withdrawn && styles.withdrawn]}
       >
         {name}
       </AppText>
-      {[row.played, row.won, difference].map((value, index) => (
-        <Figure key={index} size={19} color="secondaryText" style={styles.cell}>
-          {value}
+      <Row gap="xs" style={isLargeText && styles.secondLine}>
+        {[row.played, row.won, difference].map((value, index) => (
+          <Figure key={index} size={19} color="secondaryText" style={styles.cell}>
+            {value}
+          </Figure>
+        ))}
+        <Figure size={19} style={styles.cell}>
+          {row.points}
         </Figure>
-      ))}
-      <Figure size={19} style={styles.cell}>
-        {row.points}
-      </Figure>
+      </Row>
     </PlayerLink>
   );
 }
@@ -155,9 +164,12 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
+    paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
+  wrappingRow: { flexWrap: 'wrap' },
+  secondLine: { width: '100%', justifyContent: 'flex-end' },
   qualificationLine: { borderColor: colors.success },
   marker: { width: 3, height: 22, borderRadius: radii.pill },
   qualifying: { backgroundColor: colors.success },

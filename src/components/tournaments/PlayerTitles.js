@@ -9,6 +9,7 @@ import { Button } from '../ui/Button';
 import { CardRow } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
+import { Decoration } from '../ui/Layout';
 import { RowText } from '../ui/RowText';
 import { SectionTitle } from '../ui/SectionTitle';
 
@@ -36,9 +37,13 @@ export function PlayerTitles({ groupId, profileId }) {
               label={`${tournament.name}, ${details}`}
               onPress={() => navigation.navigate('Tournament', { tournamentId: tournament.id })}
             >
-              <IconCircle icon="trophy" tone="highlight" size={36} />
+              <Decoration>
+                <IconCircle icon="trophy" tone="highlight" size={36} />
+              </Decoration>
               <RowText title={tournament.name} subtitle={details} />
-              <Icon name="chevronRight" color="secondaryText" />
+              <Decoration>
+                <Icon name="chevronRight" color="secondaryText" />
+              </Decoration>
             </CardRow>
           );
         })}

@@ -12,7 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/Layout';
+import { Decoration, Row } from '../ui/Layout';
 import { RowText } from '../ui/RowText';
 import { Touchable } from '../ui/Touchable';
 
@@ -60,14 +60,18 @@ export function TournamentCard({ tournament }) {
         style={styles.summary}
       >
         <Row>
-          <TypeDiagram type={tournament.type} size={46} />
-          <RowText title={name} subtitle={setup} />
-          <Icon name="chevronRight" color="secondaryText" />
+          <Decoration>
+            <TypeDiagram type={tournament.type} size={46} />
+          </Decoration>
+          <RowText title={name} subtitle={setup} numberOfLines={3} />
+          <Decoration>
+            <Icon name="chevronRight" color="secondaryText" />
+          </Decoration>
         </Row>
         {state === 'running' && <ProgressBar value={progress.played} total={progress.total} />}
         <Row gap="sm" style={styles.status}>
           <Chip {...chip} />
-          <AppText variant="caption" color="secondaryText">
+          <AppText variant="caption" color="secondaryText" style={styles.details}>
             {details}
           </AppText>
         </Row>
@@ -81,5 +85,6 @@ export function TournamentCard({ tournament }) {
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md },
+  details: { flexShrink: 1 },
   status: { flexWrap: 'wrap', justifyContent: 'space-between' },
 });

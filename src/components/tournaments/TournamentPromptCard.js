@@ -5,7 +5,7 @@ import { describeNextStep } from '../../utils/tournamentLabels';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
-import { Row } from '../ui/Layout';
+import { Decoration, Row } from '../ui/Layout';
 import { RowText } from '../ui/RowText';
 import { Touchable } from '../ui/Touchable';
 
@@ -22,9 +22,13 @@ export function TournamentPromptCard({ prompt }) {
         onPress={() => navigation.navigate('Tournament', { tournamentId: prompt.id })}
       >
         <Row>
-          <IconCircle icon="tournament" tone="highlight" size={36} />
+          <Decoration>
+            <IconCircle icon="tournament" tone="highlight" size={36} />
+          </Decoration>
           <RowText title={title} subtitle={details.join('\n')} numberOfLines={3} />
-          <Icon name="chevronRight" color="secondaryText" />
+          <Decoration>
+            <Icon name="chevronRight" color="secondaryText" />
+          </Decoration>
         </Row>
       </Touchable>
       <NextStepAction tournament={prompt} isCompact />

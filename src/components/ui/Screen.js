@@ -48,7 +48,7 @@ export function Screen({
             <Banner
               icon="offline"
               title="Offline – scoring paused"
-              message="Chalkup will catch up when you’re back."
+              message="We’ll catch up when you’re back."
             />
           </View>
         )}

@@ -7,12 +7,13 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Figure } from '../../components/ui/Figure';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Fill, StackingRow } from '../../components/ui/Layout';
 import { QueryBoundary, QueryPlaceholder } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { EVENT_STATS } from '../../config/stats';
 import { invalidateStats, useEventMatches, usePlayerStats } from '../../hooks/queries/stats';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { describeEventRacks, formatEventCount } from '../../utils/statsLabels';
 import { formatCount } from '../../utils/text';
 
@@ -73,6 +74,7 @@ export function EventMatchesScreen({ navigation, route }) {
 }
 
 function EventHero({ groupId, stats, event, format }) {
+  const isNarrow = useIsNarrow();
   const totals = format
     ? (stats.formats.find((formatStats) => formatStats.format === format) ?? NO_STATS)
     : stats;
@@ -85,13 +87,14 @@ function EventHero({ groupId, stats, event, format }) {
       label={`${stats.display_name}, ${formatEventCount(event, count)}, ${subtitle}`}
     >
       <HeroCard>
-        <Row>
-          <IconCircle icon={EVENT_STATS[event].icon} tone={EVENT_STATS[event].color} size={56} />
+        <StackingRow trailing={<Figure size={44}>{count}</Figure>}>
+          {!isNarrow && (
+            <IconCircle icon={EVENT_STATS[event].icon} tone={EVENT_STATS[event].color} size={56} />
+          )}
           <Fill>
             <HeroText title={stats.display_name} subtitle={subtitle} />
           </Fill>
-          <Figure size={44}>{count}</Figure>
-        </Row>
+        </StackingRow>
       </HeroCard>
     </PlayerLink>
   );

@@ -7,6 +7,7 @@ import { Figure } from '../../components/ui/Figure';
 import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { EVENT_STATS } from '../../config/stats';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../styles/tokens';
 import { formatEventCount } from '../../utils/statsLabels';
@@ -15,6 +16,7 @@ import { formatEventCount } from '../../utils/statsLabels';
 export function EventTotals({ groupId, stats }) {
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const openMatches = (event) =>
     navigation.navigate('EventMatches', { groupId, profileId: stats.profile_id, event });
 
@@ -28,7 +30,7 @@ export function EventTotals({ groupId, stats }) {
             key={event}
             label={formatEventCount(event, count)}
             onPress={() => openMatches(event)}
-            style={styles.tile}
+            style={[styles.tile, isLargeText && styles.wideTile]}
           >
             {!isNarrow && eventIcon}
             <Fill>
@@ -62,5 +64,6 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  wideTile: { flexBasis: '100%' },
   chevron: { position: 'absolute', top: 14, right: spacing.sm },
 });

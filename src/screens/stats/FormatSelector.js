@@ -48,6 +48,7 @@ export function FormatSelector({ formats = FORMAT_IDS, value, onChange }) {
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'primaryForeground' : 'secondaryText'}
+                maxFontSizeMultiplier={1.6}
               >
                 {label}
               </AppText>

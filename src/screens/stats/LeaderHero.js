@@ -5,7 +5,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Figure } from '../../components/ui/Figure';
 import { HeroCard } from '../../components/ui/HeroCard';
 import { Icon } from '../../components/ui/Icon';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Fill, Row, StackingRow } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatStreak, formatWinRate } from '../../utils/statsLabels';
@@ -31,24 +31,26 @@ export function LeaderHero({ groupId, rows: [leader, ...otherRows] }) {
       label={`${heading}: ${leader.display_name}, ${formatWinRate(leader)}, ${lead}`}
     >
       <HeroCard>
-        <Row>
+        <StackingRow trailing={<Figure size={44}>{formatWinRate(leader)}</Figure>}>
           {!isNarrow && <Monogram name={leader.display_name} tone="highlight" size={56} />}
           <Fill>
             <Row gap="xs">
               <Icon name="crown" size={13} color="highlight" />
-              <AppText variant="label" color="highlight" style={styles.heading}>
+              <AppText
+                variant="label"
+                color="highlight"
+                maxFontSizeMultiplier={1.5}
+                style={styles.heading}
+              >
                 {heading}
               </AppText>
             </Row>
-            <AppText variant="heading" numberOfLines={2}>
-              {leader.display_name}
-            </AppText>
-            <AppText variant="caption" color="secondaryText" numberOfLines={2}>
+            <AppText variant="heading">{leader.display_name}</AppText>
+            <AppText variant="caption" color="secondaryText">
               {lead}
             </AppText>
           </Fill>
-          <Figure size={44}>{formatWinRate(leader)}</Figure>
-        </Row>
+        </StackingRow>
       </HeroCard>
     </PlayerLink>
   );

@@ -8,6 +8,7 @@ import { Icon } from '../../components/ui/Icon';
 import { Fill, Row } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { EVENT_STAT_IDS, EVENT_STATS } from '../../config/stats';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useProfileId } from '../../stores/authStore';
@@ -48,6 +49,7 @@ export function LeaderboardRow({ groupId, row, index, count }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const isNarrow = useIsNarrow();
+  const isLargeText = useIsLargeText();
   const isOwnRow = useProfileId() === row.profile_id;
   const label = [
     formatOrdinal(row.rank),
@@ -71,8 +73,8 @@ export function LeaderboardRow({ groupId, row, index, count }) {
       </Figure>
       {!isNarrow && <Monogram id={row.profile_id} name={row.display_name} />}
       <Fill style={styles.player}>
-        <Row gap="xs">
-          <AppText variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <Row gap="xs" style={styles.nameLine}>
+          <AppText variant="bodyStrong" numberOfLines={isLargeText ? 3 : 2} style={styles.name}>
             {row.display_name}
           </AppText>
           {isOwnRow && (
@@ -81,8 +83,26 @@ export function LeaderboardRow({ groupId, row, index, count }) {
             </AppText>
           )}
         </Row>
-        <EventCounts row={row} />
+        {isLargeText ? (
+          <Row gap="xs">
+            <Fill>
+              <EventCounts row={row} />
+            </Fill>
+            <MatchCounts row={row} />
+          </Row>
+        ) : (
+          <EventCounts row={row} />
+        )}
       </Fill>
+      {!isLargeText && <MatchCounts row={row} />}
+    </CardRow>
+  );
+}
+
+function MatchCounts({ row }) {
+  const styles = useStyles();
+  return (
+    <>
       <Figure size={18} color="secondaryText" style={styles.count}>
         {row.played}
       </Figure>
@@ -92,7 +112,7 @@ export function LeaderboardRow({ groupId, row, index, count }) {
       <Figure maxFontSizeMultiplier={1.1} style={styles.winRate}>
         {formatWinRate(row)}
       </Figure>
-    </CardRow>
+    </>
   );
 }
 
@@ -103,7 +123,12 @@ function EventCounts({ row }) {
       {Object.entries(EVENT_STATS).map(([event, { icon, color }]) => (
         <View key={event} style={styles.event}>
           <Icon name={icon} size={13} color={color} />
-          <AppText variant="small" color="secondaryText" style={styles.eventCount}>
+          <AppText
+            variant="small"
+            color="secondaryText"
+            maxFontSizeMultiplier={1.5}
+            style={styles.eventCount}
+          >
             {row[event]}
           </AppText>
         </View>
@@ -120,6 +145,7 @@ const useStyles = createStylesHook((theme) => ({
   rank: { minWidth: 18 },
   player: { paddingLeft: spacing.xs },
   name: { flexShrink: 1, minWidth: 0 },
+  nameLine: { flexWrap: 'wrap', rowGap: 0 },
   ownLabel: { flexShrink: 0 },
   events: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   event: { flexDirection: 'row', alignItems: 'center', gap: 2 },

@@ -4,7 +4,7 @@ import { AppText } from '../../components/ui/AppText';
 import { Button } from '../../components/ui/Button';
 import { Icon } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { Column, Row } from '../../components/ui/Layout';
+import { Column, Decoration, Row } from '../../components/ui/Layout';
 import { RowText } from '../../components/ui/RowText';
 import { Sheet } from '../../components/ui/Sheet';
 import {
@@ -49,7 +49,9 @@ export function RankingSheet({ onClose }) {
       <Column gap="lg" style={styles.content}>
         {RULES.map(({ icon, tone, title, text }) => (
           <Row key={title}>
-            <IconCircle icon={icon} tone={tone} />
+            <Decoration>
+              <IconCircle icon={icon} tone={tone} />
+            </Decoration>
             <RowText title={title} subtitle={text} numberOfLines={0} />
           </Row>
         ))}

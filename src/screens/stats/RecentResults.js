@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/ui/AppText';
 import { CardRow } from '../../components/ui/Card';
 import { Figure } from '../../components/ui/Figure';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Decoration, Fill, Row, StackingRow } from '../../components/ui/Layout';
 import { RowText } from '../../components/ui/RowText';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { Touchable } from '../../components/ui/Touchable';
@@ -44,7 +44,7 @@ export function RecentResults({ results }) {
           onPress={() => setIsExpanded(!isExpanded)}
           style={styles.toggle}
         >
-          <AppText variant="captionStrong" color="primary">
+          <AppText variant="captionStrong" color="primary" maxFontSizeMultiplier={1.4}>
             {toggleLabel}
           </AppText>
         </Touchable>
@@ -92,11 +92,16 @@ function ResultList({ results, onOpen }) {
         label={label}
         onPress={() => onOpen(result)}
       >
-        <View style={styles.rowBadge}>
-          <ResultBadge isWin={result.is_win} />
-        </View>
-        <RowText title={title} subtitle={details} />
-        <Figure size={24}>{score}</Figure>
+        <Decoration>
+          <View style={styles.rowBadge}>
+            <ResultBadge isWin={result.is_win} />
+          </View>
+        </Decoration>
+        <Fill>
+          <StackingRow trailing={<Figure size={24}>{score}</Figure>}>
+            <RowText title={title} subtitle={details} />
+          </StackingRow>
+        </Fill>
       </CardRow>
     );
   });

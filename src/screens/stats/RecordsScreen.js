@@ -9,6 +9,7 @@ import { CardRow } from '../../components/ui/Card';
 import { Figure } from '../../components/ui/Figure';
 import { Icon } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';
+import { Decoration, Fill, StackingRow } from '../../components/ui/Layout';
 import { Monogram } from '../../components/ui/Monogram';
 import { QueryPlaceholder } from '../../components/ui/QueryBoundary';
 import { RowText } from '../../components/ui/RowText';
@@ -16,7 +17,8 @@ import { Screen, ScreenContent } from '../../components/ui/Screen';
 import { Touchable } from '../../components/ui/Touchable';
 import { EVENT_STATS } from '../../config/stats';
 import { useEventRecords } from '../../hooks/queries/stats';
-import { spacing } from '../../styles/tokens';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { formatEventCount } from '../../utils/statsLabels';
 import { formatOrdinal } from '../../utils/text';
 
@@ -56,16 +58,14 @@ function RecordCard({ groupId, format, record: { event, total, leaders } }) {
         aria-label={`${formatEventCount(event, total)} in the group`}
         style={styles.headerRow}
       >
-        <IconCircle icon={icon} tone={color} />
-        <RowText title={pluralLabel} subtitle={description} />
-        <View style={styles.total}>
-          <Figure size={26} color={color}>
-            {total}
-          </Figure>
-          <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.3}>
-            Total
-          </AppText>
-        </View>
+        <Decoration>
+          <IconCircle icon={icon} tone={color} />
+        </Decoration>
+        <Fill>
+          <StackingRow trailing={<EventTotal total={total} color={color} />}>
+            <RowText title={pluralLabel} subtitle={description} />
+          </StackingRow>
+        </Fill>
       </CardRow>
       {leaders.length === 0 && (
         <CardRow index={1} count={rowCount} style={styles.emptyRow}>
@@ -89,7 +89,9 @@ function RecordCard({ groupId, format, record: { event, total, leaders } }) {
             >
               {leader.rank}
             </Figure>
-            <Monogram id={leader.profile_id} name={leader.display_name} size={30} />
+            <Decoration>
+              <Monogram id={leader.profile_id} name={leader.display_name} size={30} />
+            </Decoration>
             <RowText title={leader.display_name} />
           </PlayerLink>
           <Touchable
@@ -106,14 +108,29 @@ function RecordCard({ groupId, format, record: { event, total, leaders } }) {
   );
 }
 
+function EventTotal({ total, color }) {
+  const isLargeText = useIsLargeText();
+  return (
+    <View style={isLargeText ? styles.totalLine : styles.total}>
+      <Figure size={26} color={color}>
+        {total}
+      </Figure>
+      <AppText variant="label" color="secondaryText" maxFontSizeMultiplier={1.3}>
+        Total
+      </AppText>
+    </View>
+  );
+}
+
 const touchableRow = { minHeight: ROW_HEIGHT, flexDirection: 'row', alignItems: 'center' };
 
 const styles = StyleSheet.create({
   headerRow: { paddingVertical: spacing.md },
   total: { alignItems: 'flex-end' },
+  totalLine: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
   emptyRow: { minHeight: ROW_HEIGHT },
   row: { minHeight: ROW_HEIGHT, gap: 0, paddingVertical: 0, paddingRight: spacing.sm },
-  player: { ...touchableRow, flex: 1, gap: spacing.sm },
+  player: { ...touchableRow, flex: 1, gap: spacing.sm, paddingVertical: spacing.xs },
   rank: { minWidth: 14 },
-  count: { ...touchableRow, minWidth: 72, justifyContent: 'flex-end', gap: spacing.xs },
+  count: { ...touchableRow, minWidth: MIN_TOUCH_SIZE, justifyContent: 'flex-end', gap: spacing.xs },
 });

@@ -6,7 +6,7 @@ import { THRESHOLDS, TrendChart } from './TrendChart';
 import { AppText } from '../../components/ui/AppText';
 import { Card } from '../../components/ui/Card';
 import { Figure } from '../../components/ui/Figure';
-import { Row } from '../../components/ui/Layout';
+import { Row, StackingRow } from '../../components/ui/Layout';
 import { RowText } from '../../components/ui/RowText';
 import { FORMAT_IDS, FORMATS } from '../../config/formats';
 import { DIVISION_WINDOW_SIZE } from '../../config/stats';
@@ -32,17 +32,16 @@ export function WinRateTrend({ formats }) {
         />
       )}
       <Card>
-        <Row>
+        <StackingRow trailing={<Figure size={32}>{formatWinRate(latestWindow)}</Figure>}>
           <RowText
             title={`Won ${latestWindow.won} of ${latestWindow.played}`}
             subtitle={`${FORMATS[format].label} · The last ${DIVISION_WINDOW_SIZE} count`}
           />
-          <Figure size={32}>{formatWinRate(latestWindow)}</Figure>
-        </Row>
+        </StackingRow>
         <TrendChart trend={trend} />
         <View style={styles.legend}>
           {THRESHOLDS.map(({ label, tone }) => (
-            <Row key={tone} gap="sm">
+            <Row key={tone} gap="sm" style={styles.legendItem}>
               <View style={[styles.swatch, { backgroundColor: colors[tone] }]} />
               <AppText variant="caption" color="secondaryText" style={styles.legendLabel}>
                 {label}
@@ -57,6 +56,7 @@ export function WinRateTrend({ formats }) {
 
 const styles = StyleSheet.create({
   legend: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.lg, rowGap: spacing.xs },
+  legendItem: { maxWidth: '100%' },
   legendLabel: { flexShrink: 1 },
   swatch: { width: 12, height: 2 },
 });

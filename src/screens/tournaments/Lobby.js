@@ -8,7 +8,7 @@ import { EntrantRow } from '../../components/tournaments/EntrantRow';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Fill, StackingRow } from '../../components/ui/Layout';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { SectionTitle } from '../../components/ui/SectionTitle';
 import { StatTile, StatTileRow } from '../../components/ui/StatTile';
@@ -37,6 +37,15 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
     .sort((first, second) => getSortIndex(first) - getSortIndex(second));
   const declinedCount = entrants.filter((item) => item.invitation_state === 'declined').length;
 
+  const inviteButton = (
+    <Button
+      label="Invite more"
+      icon="addMember"
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate('InvitePlayers', { tournamentId: tournament.id })}
+    />
+  );
   const header = (
     <>
       <TournamentHero tournament={tournament} isAdmin={isAdmin}>
@@ -49,20 +58,11 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
         )}
       </TournamentHero>
       {isInviting && (
-        <Row>
+        <StackingRow trailing={canEdit && inviteButton}>
           <Fill>
             <SectionTitle>Players</SectionTitle>
           </Fill>
-          {canEdit && (
-            <Button
-              label="Invite more"
-              icon="addMember"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate('InvitePlayers', { tournamentId: tournament.id })}
-            />
-          )}
-        </Row>
+        </StackingRow>
       )}
     </>
   );

@@ -1,8 +1,10 @@
 import { View } from 'react-native';
 
 import { NextStepAction } from '../../components/tournaments/NextStepAction';
-import { Row } from '../../components/ui/Layout';
+import { AppText } from '../../components/ui/AppText';
+import { Fill, Row } from '../../components/ui/Layout';
 import { RowText } from '../../components/ui/RowText';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { createStylesHook } from '../../hooks/useTheme';
 import { spacing } from '../../styles/tokens';
 import { describeNextStep } from '../../utils/tournamentLabels';
@@ -10,10 +12,19 @@ import { describeNextStep } from '../../utils/tournamentLabels';
 /** Keeps the viewer's next step in reach while the hero is scrolled away. */
 export function NextStepBar({ tournament }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const { title, subtitle } = describeNextStep(tournament);
   return (
     <Row style={styles.bar}>
-      <RowText title={title} subtitle={subtitle} />
+      {isLargeText ? (
+        <Fill>
+          <AppText variant="captionStrong" numberOfLines={3} maxFontSizeMultiplier={1.2}>
+            {title}
+          </AppText>
+        </Fill>
+      ) : (
+        <RowText title={title} subtitle={subtitle} />
+      )}
       <View style={styles.action}>
         <NextStepAction tournament={tournament} isCompact />
       </View>

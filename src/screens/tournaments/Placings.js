@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { EntrantRow } from '../../components/tournaments/EntrantRow';
 import { Icon } from '../../components/ui/Icon';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { formatCount, joinDetails } from '../../utils/text';
 import { describeRank } from '../../utils/tournamentLabels';
 
@@ -26,6 +27,7 @@ function describeRecord({ profile_id: profileId, is_withdrawn: isWithdrawn }, fi
 
 /** A finished tournament's entrants by final rank. */
 export function Placings({ tournament: { group_id: groupId, entrants, fixtures } }) {
+  const isLargeText = useIsLargeText();
   const rankedEntrants = entrants
     .filter((entrant) => entrant.final_rank)
     .sort((first, second) => first.final_rank - second.final_rank);
@@ -45,7 +47,7 @@ export function Placings({ tournament: { group_id: groupId, entrants, fixtures }
             subtitle={describeRecord(entrant, fixtures)}
             rank={rank}
           >
-            {PODIUM_BY_RANK[rank] && <Icon {...PODIUM_BY_RANK[rank]} size={22} />}
+            {!isLargeText && PODIUM_BY_RANK[rank] && <Icon {...PODIUM_BY_RANK[rank]} size={22} />}
           </EntrantRow>
         );
       })}

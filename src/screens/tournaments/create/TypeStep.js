@@ -2,7 +2,7 @@ import { TypeDiagram } from '../../../components/tournaments/TypeDiagram';
 import { AppText } from '../../../components/ui/AppText';
 import { Card } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
-import { Column, Fill } from '../../../components/ui/Layout';
+import { Column, Decoration, Fill } from '../../../components/ui/Layout';
 import { ScreenContent } from '../../../components/ui/Screen';
 import { TextField } from '../../../components/ui/TextField';
 import { TOURNAMENT_TYPES } from '../../../config/tournaments';
@@ -61,7 +61,9 @@ function TypeCard({ option, isSelected, onSelect }) {
       onPress={onSelect}
       style={[styles.card, isSelected && styles.selected]}
     >
-      <TypeDiagram type={option.type} size={60} />
+      <Decoration>
+        <TypeDiagram type={option.type} size={60} />
+      </Decoration>
       <Fill style={styles.text}>
         <AppText variant="bodyStrong">{option.name}</AppText>
         <AppText variant="caption" color="secondaryText">
