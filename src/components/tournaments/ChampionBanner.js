@@ -49,10 +49,10 @@ export function ChampionBanner({ tournament }) {
           <AppText variant="label" color="highlight">
             Champion
           </AppText>
-          <AppText role="heading" variant="display" align="center">
+          <AppText role="heading" variant="display" align="center" style={styles.line}>
             {tournament.champion_name}
           </AppText>
-          <AppText variant="caption" color="secondaryText" align="center">
+          <AppText variant="caption" color="secondaryText" align="center" style={styles.line}>
             {describeWinningResult(tournament)}
           </AppText>
           {tournament.next_step && (
@@ -76,5 +76,6 @@ const styles = StyleSheet.create({
   },
   content: { alignItems: 'center', gap: 2, paddingHorizontal: 36, paddingVertical: 20 },
   wideContent: { paddingHorizontal: spacing.md },
+  line: { alignSelf: 'stretch' },
   ownResult: { marginTop: spacing.sm },
 });

@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useProfileId } from '../../stores/authStore';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { PlayerLink } from '../stats/PlayerLink';
 import { CardRow } from '../ui/Card';
 import { Figure } from '../ui/Figure';
-import { Decoration, StackingRow } from '../ui/Layout';
+import { StackingRow } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
 import { RowText } from '../ui/RowText';
 
@@ -16,6 +17,8 @@ import { RowText } from '../ui/RowText';
 export function EntrantRow({ groupId, entrant, index, count, rank, status, subtitle, children }) {
   const { profile_id: profileId, display_name: name } = entrant;
   const isViewer = profileId === useProfileId();
+  const isLargeText = useIsLargeText();
+  const title = [isLargeText && rank && `${rank}.`, name, isViewer && '(you)'];
   return (
     <CardRow index={index} count={count}>
       <StackingRow gap="sm" trailing={children} style={styles.content}>
@@ -26,15 +29,13 @@ export function EntrantRow({ groupId, entrant, index, count, rank, status, subti
           isDisabled={entrant.is_member === false}
           style={styles.link}
         >
-          {rank && (
+          {rank && !isLargeText && (
             <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
               {rank}
             </Figure>
           )}
-          <Decoration>
-            <Monogram id={profileId} name={name} />
-          </Decoration>
-          <RowText title={isViewer ? `${name} (you)` : name} subtitle={subtitle} />
+          {!isLargeText && <Monogram id={profileId} name={name} />}
+          <RowText title={title.filter(Boolean).join(' ')} subtitle={subtitle} />
         </PlayerLink>
       </StackingRow>{' '}
     </CardRow>

@@ -16,6 +16,9 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
+// A longer name takes two lines of smaller type, in the same height.
+const MAX_ONE_LINE_NAME_LENGTH = 16;
+
 /**
  * One fixture of a tree, below a caption with its status and the code by which later slots refer
  * to it. It opens its match, if it has one. `isNext` marks the viewer's next fixture.
@@ -81,6 +84,7 @@ function SlotText(props) {
 function Slot({ side, hasSeedColumn, hasTrophy }) {
   const styles = useStyles();
   const color = side.isContender ? 'text' : 'secondaryText';
+  const isLongName = side.name.length > MAX_ONE_LINE_NAME_LENGTH;
   return (
     <Row gap="xs" style={styles.slot}>
       {hasSeedColumn && (
@@ -89,9 +93,14 @@ function Slot({ side, hasSeedColumn, hasTrophy }) {
         </SlotText>
       )}
       <SlotText
-        variant={side.isContender ? 'captionStrong' : 'caption'}
+        variant={isLongName ? 'small' : 'caption'}
+        numberOfLines={isLongName ? 2 : 1}
         color={side.isViewer ? 'primary' : color}
-        style={[styles.name, side.isWithdrawn && styles.withdrawn]}
+        style={[
+          styles.name,
+          side.isContender && styles.contender,
+          side.isWithdrawn && styles.withdrawn,
+        ]}
       >
         {side.name}
       </SlotText>
@@ -125,6 +134,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   separator: { height: 1, backgroundColor: colors.border },
   slot: { flex: 1, paddingHorizontal: 9 },
   seed: { minWidth: 13, flexShrink: 0, fontWeight: '400' },
-  name: { flex: 1 },
+  name: { flex: 1, fontWeight: '400' },
+  contender: { fontWeight: '700' },
   withdrawn: { textDecorationLine: 'line-through' },
 }));

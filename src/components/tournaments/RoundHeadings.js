@@ -53,7 +53,7 @@ export function RoundHeadings({ columns, metrics, scrollX }) {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  viewport: { overflow: 'hidden' },
+  viewport: { overflow: 'hidden', paddingBottom: spacing.xs },
   row: { flexDirection: 'row', paddingTop: spacing.xs, paddingBottom: spacing.sm },
   track: {
     height: 2,

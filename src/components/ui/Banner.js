@@ -7,6 +7,9 @@ import { useTheme } from '../../hooks/useTheme';
 import { darkTheme, withOpacity } from '../../styles/themes';
 import { radii, spacing } from '../../styles/tokens';
 
+// A banner is often pinned, and takes its height from the screen's content.
+const MAX_FONT_SCALE = 1.4;
+
 /** An inline notice in the theme colour `tone`. `children` are its actions. */
 export function Banner({ title, message, tone = 'highlight', icon = 'info', children }) {
   const { colors } = useTheme();
@@ -21,7 +24,12 @@ export function Banner({ title, message, tone = 'highlight', icon = 'info', chil
         <Decoration>
           <Icon name={icon} color={tone} />
         </Decoration>
-        <RowText title={title} subtitle={message} numberOfLines={0} />
+        <RowText
+          title={title}
+          subtitle={message}
+          numberOfLines={0}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
       </Row>
       {children}
     </View>

@@ -48,10 +48,10 @@ export function Dialog({
           <View style={styles.dialog}>
             <Column gap="sm" style={styles.header}>
               <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
-              <AppText role="heading" variant="heading" align="center" style={styles.title}>
+              <AppText role="heading" variant="heading" align="center" style={styles.line}>
                 {title}
               </AppText>
-              <AppText color="secondaryText" align="center">
+              <AppText color="secondaryText" align="center" style={styles.line}>
                 {message}
               </AppText>
             </Column>
@@ -95,5 +95,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { alignItems: 'center' },
-  title: { alignSelf: 'stretch' },
+  line: { alignSelf: 'stretch' },
 }));

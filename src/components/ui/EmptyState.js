@@ -12,11 +12,11 @@ export function EmptyState({ icon, tone, title, message, children }) {
     <Card style={styles.card}>
       <Column gap="sm" style={styles.text}>
         <IconCircle icon={icon} tone={tone} size={56} />
-        <AppText variant="heading" align="center">
+        <AppText variant="heading" align="center" style={styles.line}>
           {title}
         </AppText>
         {Boolean(message) && (
-          <AppText color="secondaryText" align="center">
+          <AppText color="secondaryText" align="center" style={styles.line}>
             {message}
           </AppText>
         )}
@@ -28,5 +28,6 @@ export function EmptyState({ icon, tone, title, message, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: spacing.lg, paddingHorizontal: 20, paddingVertical: spacing.xl },
+  line: { alignSelf: 'stretch' },
   text: { alignItems: 'center' },
 });

@@ -6,10 +6,10 @@ import { Column } from './Layout';
 import { spacing } from '../../styles/tokens';
 
 /** The icon, question and explanation above a one-field form. */
-export function FormIntro({ icon, title, message }) {
+export function FormIntro({ icon, tone, title, message }) {
   return (
     <Column gap="sm" style={styles.intro}>
-      <IconCircle icon={icon} size={56} />
+      <IconCircle icon={icon} tone={tone} size={56} />
       <AppText role="heading" variant="display">
         {title}
       </AppText>

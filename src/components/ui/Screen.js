@@ -10,11 +10,13 @@ import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Fill, Row } from './Layout';
 import { useRefreshControl } from './useRefreshControl';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useIsOffline } from '../../stores/networkStore';
 import { spacing } from '../../styles/tokens';
 
-const MAX_SHORT_TITLE_LENGTH = 24;
+// A longer title is set in smaller type, so that its words stay whole beside the header's buttons.
+const MAX_TITLE_LENGTH = { regular: 24, narrow: 18 };
 
 /**
  * A screen's frame: safe areas, the header with Back and `actions`, the offline banner, keyboard
@@ -26,6 +28,7 @@ export function Screen({
   footer,
   hasBackButton = true,
   hasOfflineBanner = true,
+  hasFooterDivider = true,
   children,
 }) {
   const styles = useStyles();
@@ -57,7 +60,7 @@ export function Screen({
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
-            style={styles.footerFrame}
+            style={[styles.footerFrame, hasFooterDivider && styles.footerDivider]}
             contentContainerStyle={styles.footer}
           >
             {footer}
@@ -70,7 +73,7 @@ export function Screen({
 
 // As in the systems' own navigation bars, the title grows little with the text size.
 function ScreenTitle({ children }) {
-  const isLong = children.length > MAX_SHORT_TITLE_LENGTH;
+  const isLong = children.length > MAX_TITLE_LENGTH[useIsNarrow() ? 'narrow' : 'regular'];
   // A single word shrinks to fit beside the header's buttons, instead of breaking.
   const isSingleWord = !children.includes(' ');
   return (
@@ -79,7 +82,7 @@ function ScreenTitle({ children }) {
       variant={isLong ? 'bodyStrong' : 'heading'}
       numberOfLines={isSingleWord ? 1 : 3}
       adjustsFontSizeToFit={isSingleWord}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={isLong ? 1 : 1.2}
     >
       {children}
     </AppText>
@@ -112,5 +115,6 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   // With large text on a small phone, the footer scrolls instead of hiding the content.
   footerFrame: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
+  footerDivider: { borderTopWidth: 1, borderColor: colors.border },
   footer: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

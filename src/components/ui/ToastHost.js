@@ -34,7 +34,12 @@ function Toast({ message }) {
           <Decoration>
             <IconCircle icon={message.iconName} tone={message.tone} size={36} />
           </Decoration>
-          <RowText title={message.message} subtitle={message.description} numberOfLines={4} />
+          <RowText
+            title={message.message}
+            subtitle={message.description}
+            numberOfLines={4}
+            maxFontSizeMultiplier={1.4}
+          />
           {message.onPress && <Icon name="chevronRight" color="secondaryText" />}
         </Row>
       </Touchable>

@@ -83,15 +83,11 @@ export function LeaderboardRow({ groupId, row, index, count }) {
             </AppText>
           )}
         </Row>
-        {isLargeText ? (
-          <Row gap="xs">
-            <Fill>
-              <EventCounts row={row} />
-            </Fill>
+        <EventCounts row={row} />
+        {isLargeText && (
+          <Row gap="xs" style={styles.countsLine}>
             <MatchCounts row={row} />
           </Row>
-        ) : (
-          <EventCounts row={row} />
         )}
       </Fill>
       {!isLargeText && <MatchCounts row={row} />}
@@ -126,7 +122,7 @@ function EventCounts({ row }) {
           <AppText
             variant="small"
             color="secondaryText"
-            maxFontSizeMultiplier={1.5}
+
             style={styles.eventCount}
           >
             {row[event]}
@@ -147,6 +143,7 @@ const useStyles = createStylesHook((theme) => ({
   name: { flexShrink: 1, minWidth: 0 },
   nameLine: { flexWrap: 'wrap', rowGap: 0 },
   ownLabel: { flexShrink: 0 },
+  countsLine: { justifyContent: 'flex-end' },
   events: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
   event: { flexDirection: 'row', alignItems: 'center', gap: 2 },
   eventCount: { fontWeight: '400' },

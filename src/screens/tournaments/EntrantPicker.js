@@ -17,7 +17,7 @@ export const isEligible = (member, format) => member.allowed_formats.includes(fo
 /** A searchable checklist of `members`. `selectedIds` is in the order picked. */
 export function EntrantPicker({ header, members, format, selectedIds, onChange }) {
   const profileId = useProfileId();
-  const ineligibilityReason = `Not allowed to play ${FORMATS[format].label}`;
+  const ineligibilityReason = `Can’t play ${FORMATS[format].label}`;
   const [searchText, setSearchText] = useState('');
   const listedMembers = members.filter((member) => matchesSearch(member.display_name, searchText));
   const selectableIds = listedMembers

@@ -4,7 +4,7 @@ import { NextStepAction } from '../../components/tournaments/NextStepAction';
 import { AppText } from '../../components/ui/AppText';
 import { Fill, Row } from '../../components/ui/Layout';
 import { RowText } from '../../components/ui/RowText';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { spacing } from '../../styles/tokens';
 import { describeNextStep } from '../../utils/tournamentLabels';
@@ -12,11 +12,11 @@ import { describeNextStep } from '../../utils/tournamentLabels';
 /** Keeps the viewer's next step in reach while the hero is scrolled away. */
 export function NextStepBar({ tournament }) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const { title, subtitle } = describeNextStep(tournament);
   return (
     <Row style={styles.bar}>
-      {isLargeText ? (
+      {isNarrow ? (
         <Fill>
           <AppText variant="captionStrong" numberOfLines={3} maxFontSizeMultiplier={1.2}>
             {title}

@@ -22,8 +22,9 @@ import { findOpeningTab, listTournamentTabs } from '../../utils/tournamentTabs';
 
 const STICKY_HEADER_INDICES = [1];
 
-function getTabHint(tab, { state, fixtures, group_tables: tables }) {
-  if (state !== 'running') return null;
+function getTabHint(tab, { state, fixtures, group_tables: tables, next_step: nextStep }) {
+  // For `wait_for_groups`, the hero already says when the knockout is drawn.
+  if (state !== 'running' || nextStep?.kind === 'wait_for_groups') return null;
   if (tab.value === 'final' && !fixtures.at(-1).is_decider) {
     return 'If the lower bracket’s winner takes the final, a deciding match follows.';
   }

@@ -43,11 +43,13 @@ export function TournamentHero({ tournament, isAdmin, children }) {
   const { id, progress, next_step: nextStep } = tournament;
   const isRunning = tournament.state === 'running';
   const isWatching = isRunning && !nextStep?.fixture;
+  // With non-breaking spaces, a narrow label wraps before the progress and not inside it.
+  const progressText = describeProgress(tournament).replaceAll(' ', '\u00A0');
 
   return (
     <HeroCard>
       <HeroText
-        label={joinDetails(describeSetup(tournament), isRunning && describeProgress(tournament))}
+        label={joinDetails(describeSetup(tournament), isRunning && progressText)}
         title={title}
         subtitle={subtitle}
       />

@@ -3,11 +3,13 @@ import { useQueryClient } from '@tanstack/react-query';
 import { TournamentCard } from '../../components/tournaments/TournamentCard';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
+import { IconButton } from '../../components/ui/IconButton';
 import { QueryBoundary } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { SectionedList } from '../../components/ui/SectionedList';
 import { useTournaments } from '../../hooks/queries/tournaments';
 import { useCurrentGroup } from '../../hooks/useCurrentGroup';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 
 const SKELETON_HEIGHTS = [132, 132, 114];
 
@@ -50,10 +52,7 @@ export function TournamentsScreen({ navigation }) {
   );
 
   return (
-    <Screen
-      title="Tournaments"
-      actions={isAdmin && <Button label="Create" icon="add" isCompact onPress={openCreation} />}
-    >
+    <Screen title="Tournaments" actions={isAdmin && <CreateButton onPress={openCreation} />}>
       <QueryBoundary query={activeQuery} skeletonHeights={SKELETON_HEIGHTS}>
         {(activeTournaments) => (
           <QueryBoundary query={finishedQuery} skeletonHeights={SKELETON_HEIGHTS}>
@@ -62,5 +61,14 @@ export function TournamentsScreen({ navigation }) {
         )}
       </QueryBoundary>
     </Screen>
+  );
+}
+
+function CreateButton({ onPress }) {
+  const props = { label: 'Create', icon: 'add', onPress };
+  return useIsLargeText() ? (
+    <IconButton {...props} />
+  ) : (
+    <Button variant="secondary" isCompact {...props} />
   );
 }

@@ -93,7 +93,7 @@ describe('creation', () => {
 
     await pressButton('Select all');
 
-    expect(screen.getByText('Not allowed to play Race to 3')).toBeOnTheScreen();
+    expect(screen.getByText('Can’t play Race to 3')).toBeOnTheScreen();
     expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(3);
   });
 
