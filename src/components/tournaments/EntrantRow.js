@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useProfileId } from '../../stores/authStore';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { PlayerLink } from '../stats/PlayerLink';
@@ -18,6 +19,7 @@ export function EntrantRow({ groupId, entrant, index, count, rank, status, subti
   const { profile_id: profileId, display_name: name } = entrant;
   const isViewer = profileId === useProfileId();
   const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const title = [isLargeText && rank && `${rank}.`, name, isViewer && '(you)'];
   return (
     <CardRow index={index} count={count}>
@@ -34,7 +36,7 @@ export function EntrantRow({ groupId, entrant, index, count, rank, status, subti
               {rank}
             </Figure>
           )}
-          {!isLargeText && <Monogram id={profileId} name={name} />}
+          {!isNarrow && <Monogram id={profileId} name={name} />}
           <RowText title={title.filter(Boolean).join(' ')} subtitle={subtitle} />
         </PlayerLink>
       </StackingRow>{' '}

@@ -87,7 +87,8 @@ function Slot({ side, hasSeedColumn, hasTrophy }) {
   const isLongName = side.name.length > MAX_ONE_LINE_NAME_LENGTH;
   return (
     <Row gap="xs" style={styles.slot}>
-      {hasSeedColumn && (
+      {hasTrophy && <Icon name="trophy" size={13} color="highlight" />}
+      {hasSeedColumn && !hasTrophy && (
         <SlotText variant="small" color="secondaryText" style={styles.seed}>
           {side.seed}
         </SlotText>
@@ -104,7 +105,6 @@ function Slot({ side, hasSeedColumn, hasTrophy }) {
       >
         {side.name}
       </SlotText>
-      {hasTrophy && <Icon name="trophy" size={15} color="highlight" />}
       {side.score !== null && (
         <Figure size={20} color={side.isWinner ? 'success' : color}>
           {side.score}

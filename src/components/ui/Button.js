@@ -2,6 +2,7 @@ import { ActivityIndicator, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Decoration } from './Layout';
 import { Touchable } from './Touchable';
 import { useIsSlow } from '../../hooks/useIsSlow';
 import { createStylesHook, useTheme } from '../../hooks/useTheme';
@@ -54,7 +55,11 @@ export function Button({
       ]}
     >
       {isSlow && <ActivityIndicator aria-label="Working" color={colors[foreground]} />}
-      {icon && !isSlow && <Icon name={icon} color={foreground} />}
+      {icon && !isSlow && (
+        <Decoration>
+          <Icon name={icon} color={foreground} />
+        </Decoration>
+      )}
       <AppText
         variant={variant === 'primary' && !isCompact ? 'subheading' : 'bodyStrong'}
         color={foreground}
@@ -65,7 +70,11 @@ export function Button({
       >
         {label}
       </AppText>
-      {trailingIcon && <Icon name={trailingIcon} color={foreground} />}
+      {trailingIcon && (
+        <Decoration>
+          <Icon name={trailingIcon} color={foreground} />
+        </Decoration>
+      )}
     </Touchable>
   );
 }

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { ErrorText } from './ErrorText';
 import { FormScrollView } from './FormScrollView';
 import { IconCircle } from './IconCircle';
-import { Column } from './Layout';
+import { Column, Decoration } from './Layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOnBlur } from '../../hooks/useOnBlur';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -47,7 +47,9 @@ export function Dialog({
         <FormScrollView contentContainerStyle={[styles.content, isLargeText && styles.wideContent]}>
           <View style={styles.dialog}>
             <Column gap="sm" style={styles.header}>
-              <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
+              <Decoration>
+                <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
+              </Decoration>
               <AppText role="heading" variant="heading" align="center" style={styles.line}>
                 {title}
               </AppText>

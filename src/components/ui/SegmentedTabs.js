@@ -8,6 +8,8 @@ import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
 /** `options` is a list of `{value, label}`. */
 export function SegmentedTabs({ options, value, onChange }) {
   const styles = useStyles();
+  // Four labels fill a small phone's width at a lower scale.
+  const maxFontScale = options.length > 3 ? 1.15 : 1.6;
   return (
     <View role="tablist" style={styles.tabs}>
       {options.map((option) => {
@@ -27,7 +29,7 @@ export function SegmentedTabs({ options, value, onChange }) {
                 color={isSelected ? 'primaryForeground' : 'secondaryText'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={1.6}
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </AppText>

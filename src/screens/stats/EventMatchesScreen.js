@@ -6,8 +6,9 @@ import { PlayerLink } from '../../components/stats/PlayerLink';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Figure } from '../../components/ui/Figure';
 import { HeroCard, HeroText } from '../../components/ui/HeroCard';
+import { Icon } from '../../components/ui/Icon';
 import { IconCircle } from '../../components/ui/IconCircle';
-import { Fill, StackingRow } from '../../components/ui/Layout';
+import { Fill, Row, StackingRow } from '../../components/ui/Layout';
 import { QueryBoundary, QueryPlaceholder } from '../../components/ui/QueryBoundary';
 import { Screen } from '../../components/ui/Screen';
 import { ScreenList } from '../../components/ui/ScreenList';
@@ -80,6 +81,13 @@ function EventHero({ groupId, stats, event, format }) {
     : stats;
   const count = totals.special_events[event] ?? 0;
   const subtitle = `${formatCount(totals.played, 'match', 'matches')} played`;
+  const { icon, color } = EVENT_STATS[event];
+  const total = (
+    <Row gap="xs">
+      {isNarrow && <Icon name={icon} size={28} color={color} />}
+      <Figure size={44}>{count}</Figure>
+    </Row>
+  );
   return (
     <PlayerLink
       groupId={groupId}
@@ -87,10 +95,8 @@ function EventHero({ groupId, stats, event, format }) {
       label={`${stats.display_name}, ${formatEventCount(event, count)}, ${subtitle}`}
     >
       <HeroCard>
-        <StackingRow trailing={<Figure size={44}>{count}</Figure>}>
-          {!isNarrow && (
-            <IconCircle icon={EVENT_STATS[event].icon} tone={EVENT_STATS[event].color} size={56} />
-          )}
+        <StackingRow trailing={total}>
+          {!isNarrow && <IconCircle icon={icon} tone={color} size={56} />}
           <Fill>
             <HeroText title={stats.display_name} subtitle={subtitle} />
           </Fill>

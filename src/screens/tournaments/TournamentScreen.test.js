@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import * as Reanimated from 'react-native-reanimated';
 
 import { buildGroup, buildMatch, buildRack, PRIYA, SAM } from '../../../test/fixtures';
@@ -90,6 +91,17 @@ describe('the bracket', () => {
     expect(screen.getByText(/^Mia Wong came through the lower bracket/)).toBeOnTheScreen();
   });
 
+  test.each([
+    { label: 'Winner of SF1', lineCount: 1 },
+    { label: 'Winner of Upper final', lineCount: 2 },
+  ])('gives "$label" $lineCount lines', async ({ label, lineCount }) => {
+    const fixtures = [buildFinal([label, 'Bye'])];
+
+    await renderTournament(buildTournament({ next_step: null, fixtures }));
+
+    expect(screen.getByText(label)).toHaveProp('numberOfLines', lineCount);
+  });
+
   test('Retry loads it after a failure', async () => {
     server.onGet('/tournaments/cup').networkError();
     await renderApp({ path: 'tournaments/cup' });
@@ -143,6 +155,14 @@ describe('a group table', () => {
     expect(await screen.findByRole('tab', { name: 'Knockout', selected: true })).toBeOnTheScreen();
   });
 
+  test('leaves it to the hero to say when the knockout is drawn', async () => {
+    await renderTournament({ ...tournament, next_step: buildNextStep('wait_for_groups') });
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Knockout' }));
+
+    expect(screen.getAllByText(/^The knockout is drawn/)).toHaveLength(1);
+  });
+
   test('opens a player’s stats from their row', async () => {
     await renderTournament(tournament);
 
@@ -173,6 +193,26 @@ describe('the champion banner', () => {
     expect(screen.getByText('Champion')).toBeOnTheScreen();
     expect(queryConfetti()).toBeNull();
     spy.mockRestore();
+  });
+});
+
+describe('with large text', () => {
+  const defaultWindow = Dimensions.get('window');
+  beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 2 } }));
+  afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test('a placing has its rank before the name', async () => {
+    await renderTournament(buildFinishedTournament());
+
+    await userEvent.press(screen.getByRole('tab', { name: 'Placings' }));
+
+    expect(screen.getByText('2. Sam Carter (you)')).toBeOnTheScreen();
+  });
+
+  test('the lobby keeps an entrant’s Remove button', async () => {
+    await renderTournament(buildLobby());
+
+    expect(getButton('Remove Leo Park')).toBeOnTheScreen();
   });
 });
 
