@@ -1,10 +1,13 @@
 import { StyleSheet } from 'react-native';
 
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useProfileId } from '../../stores/authStore';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
 import { PlayerLink } from '../stats/PlayerLink';
 import { CardRow } from '../ui/Card';
 import { Figure } from '../ui/Figure';
+import { StackingRow } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
 import { RowText } from '../ui/RowText';
 
@@ -15,30 +18,34 @@ import { RowText } from '../ui/RowText';
 export function EntrantRow({ groupId, entrant, index, count, rank, status, subtitle, children }) {
   const { profile_id: profileId, display_name: name } = entrant;
   const isViewer = profileId === useProfileId();
+  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
+  const title = [isLargeText && rank && `${rank}.`, name, isViewer && '(you)'];
   return (
-    <CardRow index={index} count={count} style={styles.row}>
-      <PlayerLink
-        groupId={groupId}
-        profileId={profileId}
-        label={[name, status, subtitle].filter(Boolean).join(', ')}
-        isDisabled={entrant.is_member === false}
-        style={styles.link}
-      >
-        {rank && (
-          <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
-            {rank}
-          </Figure>
-        )}
-        <Monogram id={profileId} name={name} />
-        <RowText title={isViewer ? `${name} (you)` : name} subtitle={subtitle} />
-      </PlayerLink>
-      {children}
+    <CardRow index={index} count={count}>
+      <StackingRow gap="sm" trailing={children} style={styles.content}>
+        <PlayerLink
+          groupId={groupId}
+          profileId={profileId}
+          label={[name, status, subtitle].filter(Boolean).join(', ')}
+          isDisabled={entrant.is_member === false}
+          style={styles.link}
+        >
+          {rank && !isLargeText && (
+            <Figure color={rank === 1 ? 'highlight' : 'secondaryText'} style={styles.rank}>
+              {rank}
+            </Figure>
+          )}
+          {!isNarrow && <Monogram id={profileId} name={name} />}
+          <RowText title={title.filter(Boolean).join(' ')} subtitle={subtitle} />
+        </PlayerLink>
+      </StackingRow>{' '}
     </CardRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: spacing.sm },
+  content: { flex: 1 },
   link: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,

@@ -5,7 +5,7 @@ import { Button } from './Button';
 import { ErrorText } from './ErrorText';
 import { FormScrollView } from './FormScrollView';
 import { IconCircle } from './IconCircle';
-import { Column } from './Layout';
+import { Column, Decoration } from './Layout';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOnBlur } from '../../hooks/useOnBlur';
 import { createStylesHook } from '../../hooks/useTheme';
@@ -47,11 +47,13 @@ export function Dialog({
         <FormScrollView contentContainerStyle={[styles.content, isLargeText && styles.wideContent]}>
           <View style={styles.dialog}>
             <Column gap="sm" style={styles.header}>
-              <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
-              <AppText role="heading" variant="heading" align="center" style={styles.title}>
+              <Decoration>
+                <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
+              </Decoration>
+              <AppText role="heading" variant="heading" align="center" style={styles.line}>
                 {title}
               </AppText>
-              <AppText color="secondaryText" align="center">
+              <AppText color="secondaryText" align="center" style={styles.line}>
                 {message}
               </AppText>
             </Column>
@@ -95,5 +97,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { alignItems: 'center' },
-  title: { alignSelf: 'stretch' },
+  line: { alignSelf: 'stretch' },
 }));
