@@ -9,9 +9,16 @@ async function openMembers({ api, openPhone }, email) {
   return phone;
 }
 
+/** Waits for the opening animation too, because a sheet does not scroll until that ends. */
+async function openSheet(phone, menu) {
+  await getButton(phone, menu).tap();
+  await expect(phone.getByRole('dialog')).toBeInViewport();
+  await phone.getByRole('dialog').hover({ position: { x: 8, y: 8 } });
+}
+
 /** Captures the dialog that `option` opens from the sheet of `menu`. */
 async function captureDialog(phone, { menu, option, name }) {
-  await getButton(phone, menu).tap();
+  await openSheet(phone, menu);
   await getButton(phone, option).tap();
   await expect(getButton(phone, 'Cancel')).toBeVisible();
   await capture(phone, name);
@@ -19,8 +26,7 @@ async function captureDialog(phone, { menu, option, name }) {
 }
 
 async function captureSheet(phone, { menu, name }) {
-  await getButton(phone, menu).tap();
-  await expect(phone.getByRole('dialog')).toBeInViewport();
+  await openSheet(phone, menu);
   await capture(phone, name);
   await getButton(phone, 'Close').tap({ position: { x: 8, y: 8 } });
   await expect(phone.getByRole('dialog')).toBeHidden();

@@ -42,7 +42,9 @@ test('signing out with an unsent rack', async ({ openPhone }) => {
 
 test('the error boundary', async ({ api, openPhone }) => {
   const phone = await openPhone(await api.createPlayer(), { path: 'about:blank' });
-  await phone.route(`${API_URL}/groups`, (route) => route.fulfill({ json: [{ id: 'nameless' }] }));
+  await phone.route(`${API_URL}/groups`, (route) =>
+    route.fulfill({ json: [{ id: 'malformed', name: {} }] }),
+  );
   await phone.goto('/');
   await expect(getButton(phone, 'Restart Chalkup')).toBeVisible();
   await capture(phone, 'error-boundary');
