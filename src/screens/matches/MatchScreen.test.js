@@ -279,6 +279,15 @@ describe('the result', () => {
     expect(getButton('Confirm for both players')).toBeDisabled();
   });
 
+  test.each([
+    ['a player', SAM.id, 1],
+    ['a spectator', 'mia', 0],
+  ])('the summary offers %s a rematch only if they played', async (_, profileId, expectedCount) => {
+    await renderMatch({ ...FINISHED_MATCH, state: 'confirmed' }, { profileId });
+
+    expect(screen.queryAllByRole('button', { name: 'Rematch' })).toHaveLength(expectedCount);
+  });
+
   test('an admin who played leaves a dispute to an uninvolved admin', async () => {
     server.onGet('/groups').reply(200, [buildGroup({ admin_ids: [SAM.id, 'mia'] })]);
 

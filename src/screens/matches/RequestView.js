@@ -34,13 +34,13 @@ function describeRequest(match, profileId) {
 
 /** A match that has not started: a request or a fixture, open or closed. */
 export function RequestView({ match }) {
-  const { profileId } = useMatchRole(match);
+  const { profileId, canScore } = useMatchRole(match);
   const { title, message, icon } = describeRequest(match, profileId);
   return (
     <Screen
       title={match.tournament_fixture_id ? 'Tournament match' : 'Match request'}
       actions={<MatchMenu match={match} />}
-      footer={<RequestActions match={match} />}
+      footer={(canScore || match.close_reason) && <RequestActions match={match} />}
     >
       <ScreenContent>
         <MatchHero match={match} label={describeMatchContext(match)} title={title} />
@@ -53,11 +53,10 @@ export function RequestView({ match }) {
 
 function RequestActions({ match }) {
   const navigation = useNavigation();
-  const { profileId, canScore } = useMatchRole(match);
+  const { profileId } = useMatchRole(match);
   const cancelMutation = useMatchAction(match.id, 'decline');
 
   if (match.close_reason) return <Button label="Done" onPress={navigation.goBack} />;
-  if (!canScore) return null;
   if (match.tournament_fixture_id) return <FixtureActions match={match} />;
   return (
     <>

@@ -6,9 +6,10 @@ import { Hint } from '../../../components/ui/Hint';
 import { useRequestMatch } from '../../../hooks/queries/matches';
 import { useMatchPrompts } from '../../../hooks/useMatchPrompts';
 import { useProfileId } from '../../../stores/authStore';
-import { getSidesFrom, isParticipant } from '../../../utils/matchSides';
+import { getSidesFrom } from '../../../utils/matchSides';
 import { useOpenTournament } from '../useOpenTournament';
 
+/** The next step after a match, for its players or for anyone in its tournament's group. */
 export function FinishedActions({ match }) {
   const navigation = useNavigation();
   const profileId = useProfileId();
@@ -24,7 +25,6 @@ export function FinishedActions({ match }) {
   );
   const openMatch = ({ id }) => navigation.replace('Match', { matchId: id });
 
-  if (!isParticipant(match, profileId) && !match.tournament_id) return null;
   if (isAboveOrganiser)
     return <Button label="Back to organiser tools" onPress={navigation.goBack} />;
   if (match.tournament_id)

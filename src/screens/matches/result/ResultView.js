@@ -39,6 +39,11 @@ function getPlayerChip(match, side, profileId) {
   return side.id === profileId ? { label: 'Your turn', tone: 'highlight' } : { label: 'Waiting' };
 }
 
+function hasActions(match, profileId) {
+  const isFinished = ['confirmed', 'void'].includes(match.state);
+  return !isFinished || isParticipant(match, profileId) || Boolean(match.tournament_id);
+}
+
 function describeOutcome(match) {
   if (match.close_reason) return CLOSE_REASONS[match.close_reason].title;
   return `${getActorName(match, match.winner_id)} wins${match.by_default ? ' by default' : ''}`;
@@ -50,6 +55,7 @@ export function ResultView({ match }) {
   // With large text the actions scroll, because a footer would hide the score that they act on.
   const isLargeText = useIsLargeText();
   const { title, Actions } = LAYOUT_BY_STATE[match.state];
+  const actions = hasActions(match, profileId) && <Actions match={match} />;
   const label = [
     FORMATS[match.format].label,
     match.ended_at && formatDuration(match.started_at, match.ended_at),
@@ -59,7 +65,7 @@ export function ResultView({ match }) {
     <Screen
       title={title}
       actions={<MatchMenu match={match} />}
-      footer={!isLargeText && <Actions match={match} />}
+      footer={!isLargeText && actions}
       hasOfflineBanner={false}
     >
       <ScreenContent>
@@ -75,7 +81,7 @@ export function ResultView({ match }) {
         )}
         <StateBanner match={match} />
         <AdminActionNote match={match} />
-        {isLargeText && <Actions match={match} />}
+        {isLargeText && actions}
         <TournamentLink match={match} />
         {(match.racks.length > 0 || match.winner_id) && <SectionTitle>Rack by rack</SectionTitle>}
         <RackList match={match} />

@@ -48,6 +48,7 @@ export function ScoreboardView({ match }) {
       actions={actions}
       footer={!isLargeText && controls}
       hasOfflineBanner={false}
+      hasFooterDivider={false}
     >
       <ScreenContent style={[styles.content, isLargeText && styles.contentWithControls]}>
         <SyncBanners match={match} />
