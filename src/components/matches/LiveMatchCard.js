@@ -29,7 +29,7 @@ export function LiveMatchCard({ match: listedMatch }) {
         <AppText
           variant="caption"
           color="secondaryText"
-          numberOfLines={isLargeText ? 2 : 1}
+          numberOfLines={isLargeText ? 4 : 2}
           style={styles.text}
         >
           {describeMatchContext(match)}

@@ -50,6 +50,7 @@ export function DeleteAccountScreen({ navigation }) {
       <ScreenContent>
         <FormIntro
           icon="delete"
+          tone="danger"
           title="Hanging up your cue?"
           message="Deleting your account can’t be undone."
         />

@@ -28,7 +28,12 @@ export function RequestStatus({ icon, message, isOpen }) {
           <IconCircle icon={icon} tone={isOpen ? 'primary' : 'secondaryText'} size={72} />
         </View>
       </Decoration>
-      <AppText color="secondaryText" align="center">
+      <AppText
+        color="secondaryText"
+        align="center"
+        maxFontSizeMultiplier={1.5}
+        style={styles.message}
+      >
         {message}
       </AppText>
     </View>
@@ -57,6 +62,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     padding: spacing.xl,
   },
   wideStatus: { padding: 0 },
+  message: { maxWidth: 290 },
   ring: {
     position: 'absolute',
     inset: 0,
