@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { ScoreLine } from './ScoreLine';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { describeMatchContext } from '../../utils/matchLabels';
 import { getSides } from '../../utils/matchSides';
 import { AppText } from '../ui/AppText';
@@ -68,9 +69,10 @@ function ScoreRow({ sideA, sideB }) {
 }
 
 function Player({ side, style }) {
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" style={[styles.player, style]}>
-      <Monogram name={side.name} tone={side.color} />
+      {!isNarrow && <Monogram name={side.name} tone={side.color} />}
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
         {side.shortName}
       </AppText>

@@ -6,6 +6,7 @@ import { CHIP_BY_ENDED_MATCH_STATE } from '../../config/matchChips';
 import { SPECIAL_EVENTS } from '../../config/specialEvents';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { formatTimeAgo } from '../../utils/dates';
 import { getSidesFrom } from '../../utils/matchSides';
 import { joinDetails } from '../../utils/text';
@@ -14,7 +15,7 @@ import { CardRow } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Figure } from '../ui/Figure';
 import { Icon } from '../ui/Icon';
-import { Decoration, Fill, Row, StackingRow } from '../ui/Layout';
+import { Fill, Row, StackingRow } from '../ui/Layout';
 import { Monogram } from '../ui/Monogram';
 
 function listSpecialEvents(match) {
@@ -27,6 +28,7 @@ function listSpecialEvents(match) {
 /** An ended match, as row `index` of `count` in a card. `note` ends its details. */
 export function MatchRow({ match: listedMatch, note, index, count }) {
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const lineCount = useIsLargeText() ? 4 : 2;
   const match = useDisplayedMatch(listedMatch);
   const [first, second] = getSidesFrom(match, match.winner_id);
@@ -67,9 +69,7 @@ export function MatchRow({ match: listedMatch, note, index, count }) {
       onPress={() => navigation.navigate('Match', { matchId: match.id })}
     >
       <StackingRow trailing={result} style={styles.content}>
-        <Decoration>
-          <Monogram id={first.id} name={first.name} />
-        </Decoration>
+        {!isNarrow && <Monogram id={first.id} name={first.name} />}
         <Fill>
           <AppText numberOfLines={lineCount}>
             <AppText variant="bodyStrong">{first.shortName}</AppText>
