@@ -7,6 +7,8 @@ export const CONNECTOR_STROKE_WIDTH = 2;
 const MARGIN = spacing.lg;
 const CARD_HEIGHT = 66;
 const CAPTION_HEIGHT = 26;
+// The average for a name in the `captionStrong` text style.
+const CHARACTER_WIDTH = 6.7;
 const MAX_CARD_WIDTH = 220;
 const NARROW_VIEWPORT_WIDTH = 360;
 const NEXT_COLUMN_VISIBLE_WIDTH = 4;
@@ -38,6 +40,7 @@ export function getBracketMetrics({ viewportWidth, columnCount, fontScale }) {
     cardWidth,
     cardHeight,
     captionHeight,
+    characterWidth: CHARACTER_WIDTH * scale,
     columnGap,
     columnPitch,
     rowPitch: captionHeight + cardHeight + spacing.sm,

@@ -16,8 +16,9 @@ import { Icon } from '../ui/Icon';
 import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
-// A longer name takes two lines of smaller type, in the same height.
-const MAX_ONE_LINE_NAME_LENGTH = 16;
+const SLOT_PADDING = 9;
+// The approximate width of a seed or a score, with its gap.
+const NUMBER_WIDTH = 17;
 
 /**
  * One fixture of a tree, below a caption with its status and the code by which later slots refer
@@ -42,11 +43,12 @@ export const FixtureCard = memo(function FixtureCard({ fixture, metrics, isNext,
     match?.state === 'live' && styles.live,
     isTitleFixture && styles.titleFixture,
   ];
+  const slotProps = { metrics, hasSeedColumn: hasPlayer };
   const slots = (
     <>
-      <Slot side={sideA} hasSeedColumn={hasPlayer} hasTrophy={isTitleFixture && sideA.isWinner} />
+      <Slot side={sideA} {...slotProps} hasTrophy={isTitleFixture && sideA.isWinner} />
       <View style={styles.separator} />
-      <Slot side={sideB} hasSeedColumn={hasPlayer} hasTrophy={isTitleFixture && sideB.isWinner} />
+      <Slot side={sideB} {...slotProps} hasTrophy={isTitleFixture && sideB.isWinner} />
     </>
   );
 
@@ -81,10 +83,13 @@ function SlotText(props) {
   return <AppText numberOfLines={1} maxFontSizeMultiplier={MAX_BRACKET_FONT_SCALE} {...props} />;
 }
 
-function Slot({ side, hasSeedColumn, hasTrophy }) {
+function Slot({ side, metrics, hasSeedColumn, hasTrophy }) {
   const styles = useStyles();
   const color = side.isContender ? 'text' : 'secondaryText';
-  const isLongName = side.name.length > MAX_ONE_LINE_NAME_LENGTH;
+  const numberCount = [hasSeedColumn, side.score !== null].filter(Boolean).length;
+  const nameWidth = metrics.cardWidth - 2 * SLOT_PADDING - numberCount * NUMBER_WIDTH;
+  // A long name takes up to two lines of smaller type, in the same height.
+  const isLongName = side.name.length * metrics.characterWidth > nameWidth;
   return (
     <Row gap="xs" style={styles.slot}>
       {hasTrophy && <Icon name="trophy" size={13} color="highlight" />}
@@ -132,7 +137,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   live: { borderColor: colors.success, boxShadow: `0 0 8px ${withOpacity(colors.success, 0.3)}` },
   titleFixture: { borderColor: colors.highlight },
   separator: { height: 1, backgroundColor: colors.border },
-  slot: { flex: 1, paddingHorizontal: 9 },
+  slot: { flex: 1, paddingHorizontal: SLOT_PADDING },
   seed: { minWidth: 13, flexShrink: 0, fontWeight: '400' },
   name: { flex: 1, fontWeight: '400' },
   contender: { fontWeight: '700' },

@@ -91,17 +91,6 @@ describe('the bracket', () => {
     expect(screen.getByText(/^Mia Wong came through the lower bracket/)).toBeOnTheScreen();
   });
 
-  test.each([
-    { label: 'Winner of SF1', lineCount: 1 },
-    { label: 'Winner of Upper final', lineCount: 2 },
-  ])('gives "$label" $lineCount lines', async ({ label, lineCount }) => {
-    const fixtures = [buildFinal([label, 'Bye'])];
-
-    await renderTournament(buildTournament({ next_step: null, fixtures }));
-
-    expect(screen.getByText(label)).toHaveProp('numberOfLines', lineCount);
-  });
-
   test('Retry loads it after a failure', async () => {
     server.onGet('/tournaments/cup').networkError();
     await renderApp({ path: 'tournaments/cup' });
@@ -200,6 +189,17 @@ describe('with large text', () => {
   const defaultWindow = Dimensions.get('window');
   beforeAll(() => Dimensions.set({ window: { ...defaultWindow, width: 320, fontScale: 2 } }));
   afterAll(() => Dimensions.set({ window: defaultWindow }));
+
+  test.each([
+    { label: 'Winner of SF1', lineCount: 1 },
+    { label: 'Maximiliana Featherstone', lineCount: 2 },
+  ])('the slot "$label" has $lineCount lines', async ({ label, lineCount }) => {
+    const fixtures = [buildFixture([SAM, MIA]), buildFinal([label, 'Bye'])];
+
+    await renderTournament(buildTournament({ next_step: null, fixtures }));
+
+    expect(screen.getByText(label)).toHaveProp('numberOfLines', lineCount);
+  });
 
   test('a placing has its rank before the name', async () => {
     await renderTournament(buildFinishedTournament());
