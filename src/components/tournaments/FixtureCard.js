@@ -104,6 +104,7 @@ function Slot({ side, metrics, hasSeedColumn, hasTrophy }) {
         color={side.isViewer ? 'primary' : color}
         style={[
           styles.name,
+          isLongName && styles.longName,
           side.isContender && styles.contender,
           side.isWithdrawn && styles.withdrawn,
         ]}
@@ -139,7 +140,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   separator: { height: 1, backgroundColor: colors.border },
   slot: { flex: 1, paddingHorizontal: SLOT_PADDING },
   seed: { minWidth: 13, flexShrink: 0, fontWeight: '400' },
-  name: { flex: 1, fontWeight: '400' },
+  name: { flex: 1, minWidth: 0, fontWeight: '400' },
+  longName: { lineHeight: 13 },
   contender: { fontWeight: '700' },
   withdrawn: { textDecorationLine: 'line-through' },
 }));

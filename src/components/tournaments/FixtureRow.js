@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
 import { useFixtureMatch } from '../../hooks/useFixtureMatch';
-import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useProfileId } from '../../stores/authStore';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
@@ -14,18 +14,18 @@ import { Row } from '../ui/Layout';
 import { Touchable } from '../ui/Touchable';
 
 /**
- * A fixture on one line, with the score between the names, or with large text a line for each
- * player. It opens its match, if it has one.
- * `isProminent` is for a card that states the status itself: the text is larger, with no chip.
+ * A fixture on one line with the score between the names, or on a narrow screen with a line for
+ * each player. It opens its match, if it has one. `isProminent` is for a card that states the
+ * status itself: it has no chip, and its one line has larger text.
  */
 export function FixtureRow({ fixture, isProminent = false }) {
   const navigation = useNavigation();
   const profileId = useProfileId();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const match = useFixtureMatch(fixture);
   const status = !isProminent && getFixtureStatus(fixture, match);
   const sides = getFixtureSides(fixture, match, profileId);
-  const Pairing = isLargeText ? StackedPairing : InlinePairing;
+  const Pairing = isNarrow ? StackedPairing : InlinePairing;
 
   return (
     <Touchable
@@ -101,7 +101,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  slot: { paddingHorizontal: 10, paddingVertical: spacing.xs },
+  slot: { minHeight: 34, paddingHorizontal: 10, paddingVertical: spacing.xs },
   secondSlot: { borderTopWidth: 1, borderColor: colors.border },
   name: { flex: 1, minWidth: 0 },
   withdrawn: { textDecorationLine: 'line-through' },

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { FixtureRow } from './FixtureRow';
 import { useFixtureMatchStates } from '../../hooks/useFixtureMatch';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { createStylesHook } from '../../hooks/useTheme';
 import { useProfileId } from '../../stores/authStore';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
@@ -28,7 +29,7 @@ function formatDifference(difference) {
 /** One group's standings with the qualification line, above its fixtures, which fold away. */
 export function GroupTable({ tournament, table, isInitiallyExpanded }) {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrow();
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const fixtures = tournament.fixtures.filter((fixture) => fixture.group_label === table.label);
   const hasLiveMatch = useFixtureMatchStates(fixtures).includes('live');
@@ -89,7 +90,7 @@ export function GroupTable({ tournament, table, isInitiallyExpanded }) {
       {isExpanded &&
         groupByRound(fixtures).map((round) => (
           <View key={round.name} style={styles.round}>
-            <AppText variant="label" color="secondaryText" align={isLargeText ? 'left' : 'center'}>
+            <AppText variant="label" color="secondaryText" align={isNarrow ? 'left' : 'center'}>
               {round.name}
             </AppText>
             {round.fixtures.map((fixture) => (
@@ -105,6 +106,7 @@ function StandingRow({ tournament, row, rank, isFinal, isRanked, isFirstBelowLin
   const styles = useStyles();
   const isViewer = row.profile_id === useProfileId();
   const isLargeText = useIsLargeText();
+  const textSize = useIsNarrow() ? 'caption' : 'body';
   const entrant = tournament.entrants.find((item) => item.profile_id === row.profile_id);
   const name = isViewer ? 'You' : row.display_name;
   const isQualifying = isRanked && row.is_qualifying;
@@ -135,7 +137,7 @@ function StandingRow({ tournament, row, rank, isFinal, isRanked, isFirstBelowLin
         {rank}
       </Figure>
       <AppText
-        variant={isQualifying ? 'bodyStrong' : 'body'}
+        variant={isQualifying ? `${textSize}Strong` : textSize}
         color={isViewer ? 'primary' : nameColor}
         numberOfLines={isLargeText ? 3 : 2}
         style={[styles.name, row.is_withdrawn && styles.withdrawn]}
@@ -174,7 +176,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   marker: { width: 3, height: 22, borderRadius: radii.pill },
   qualifying: { backgroundColor: colors.success },
   rank: { minWidth: 16, textAlign: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
   withdrawn: { textDecorationLine: 'line-through' },
   cell: { minWidth: 29, textAlign: 'right' },
   chevronUp: { transform: [{ rotate: '-90deg' }] },

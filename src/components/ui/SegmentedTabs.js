@@ -5,11 +5,12 @@ import { Touchable } from './Touchable';
 import { createStylesHook } from '../../hooks/useTheme';
 import { MIN_TOUCH_SIZE, radii, spacing } from '../../styles/tokens';
 
-/** `options` is a list of `{value, label}`. */
+// The scales at which the labels fill a small phone's width.
+const MAX_FONT_SCALE_BY_TAB_COUNT = { 2: 1.6, 3: 1.35, 4: 1.15 };
+
+/** `options` is a list of two to four `{value, label}`. */
 export function SegmentedTabs({ options, value, onChange }) {
   const styles = useStyles();
-  // Four labels fill a small phone's width at a lower scale.
-  const maxFontScale = options.length > 3 ? 1.15 : 1.6;
   return (
     <View role="tablist" style={styles.tabs}>
       {options.map((option) => {
@@ -29,7 +30,7 @@ export function SegmentedTabs({ options, value, onChange }) {
                 color={isSelected ? 'primaryForeground' : 'secondaryText'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
-                maxFontSizeMultiplier={maxFontScale}
+                maxFontSizeMultiplier={MAX_FONT_SCALE_BY_TAB_COUNT[options.length]}
               >
                 {option.label}
               </AppText>
