@@ -1,7 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import { ScoreLine } from './ScoreLine';
 import { useDisplayedMatch } from '../../hooks/useDisplayedMatch';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { describeMatchContext } from '../../utils/matchLabels';
 import { getSides } from '../../utils/matchSides';
 import { AppText } from '../ui/AppText';
@@ -13,6 +16,7 @@ import { Monogram } from '../ui/Monogram';
 
 export function LiveMatchCard({ match: listedMatch }) {
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const match = useDisplayedMatch(listedMatch);
   const [sideA, sideB] = getSides(match);
   return (
@@ -23,33 +27,52 @@ export function LiveMatchCard({ match: listedMatch }) {
     >
       <Row>
         <LiveChip />
-        <AppText variant="caption" color="secondaryText" numberOfLines={1} style={styles.text}>
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          numberOfLines={isLargeText ? 4 : 2}
+          style={styles.text}
+        >
           {describeMatchContext(match)}
         </AppText>
       </Row>
-      <Row gap="sm">
-        <Player side={sideA} />
-        <Row gap="sm">
-          <Figure size={40} color={sideA.color}>
-            {sideA.score}
-          </Figure>
-          <Figure size={28} color="secondaryText">
-            –
-          </Figure>
-          <Figure size={40} color={sideB.color}>
-            {sideB.score}
-          </Figure>
-        </Row>
-        <Player side={sideB} style={styles.reversed} />
-      </Row>
+      {isLargeText ? (
+        <>
+          <ScoreLine side={sideA} />
+          <ScoreLine side={sideB} />
+        </>
+      ) : (
+        <ScoreRow sideA={sideA} sideB={sideB} />
+      )}
     </Card>
   );
 }
 
+function ScoreRow({ sideA, sideB }) {
+  return (
+    <Row gap="sm">
+      <Player side={sideA} />
+      <Row gap="sm">
+        <Figure size={40} color={sideA.color}>
+          {sideA.score}
+        </Figure>
+        <Figure size={28} color="secondaryText">
+          –
+        </Figure>
+        <Figure size={40} color={sideB.color}>
+          {sideB.score}
+        </Figure>
+      </Row>
+      <Player side={sideB} style={styles.reversed} />
+    </Row>
+  );
+}
+
 function Player({ side, style }) {
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" style={[styles.player, style]}>
-      <Monogram name={side.name} tone={side.color} />
+      {!isNarrow && <Monogram name={side.name} tone={side.color} />}
       <AppText variant="bodyStrong" numberOfLines={1} style={styles.text}>
         {side.shortName}
       </AppText>

@@ -1,11 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import { Icon } from './Icon';
-import { Row } from './Layout';
+import { Decoration, Row } from './Layout';
 import { RowText } from './RowText';
 import { useTheme } from '../../hooks/useTheme';
 import { darkTheme, withOpacity } from '../../styles/themes';
 import { radii, spacing } from '../../styles/tokens';
+
+// A banner is often pinned, and takes its height from the screen's content.
+const MAX_FONT_SCALE = 1.4;
 
 /** An inline notice in the theme colour `tone`. `children` are its actions. */
 export function Banner({ title, message, tone = 'highlight', icon = 'info', children }) {
@@ -18,8 +21,15 @@ export function Banner({ title, message, tone = 'highlight', icon = 'info', chil
   return (
     <View role="alert" style={[styles.banner, toneStyle]}>
       <Row>
-        <Icon name={icon} color={tone} />
-        <RowText title={title} subtitle={message} numberOfLines={0} />
+        <Decoration>
+          <Icon name={icon} color={tone} />
+        </Decoration>
+        <RowText
+          title={title}
+          subtitle={message}
+          numberOfLines={0}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+        />
       </Row>
       {children}
     </View>

@@ -5,7 +5,8 @@ import { Button } from './Button';
 import { ErrorText } from './ErrorText';
 import { FormScrollView } from './FormScrollView';
 import { IconCircle } from './IconCircle';
-import { Column } from './Layout';
+import { Column, Decoration } from './Layout';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useOnBlur } from '../../hooks/useOnBlur';
 import { createStylesHook } from '../../hooks/useTheme';
 import { radii, spacing } from '../../styles/tokens';
@@ -29,6 +30,7 @@ export function Dialog({
   children,
 }) {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   // A modal would stay above the next screen.
   useOnBlur(onCancel);
 
@@ -42,14 +44,16 @@ export function Dialog({
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <FormScrollView contentContainerStyle={styles.content}>
+        <FormScrollView contentContainerStyle={[styles.content, isLargeText && styles.wideContent]}>
           <View style={styles.dialog}>
             <Column gap="sm" style={styles.header}>
-              <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
-              <AppText role="heading" variant="heading" align="center" style={styles.title}>
+              <Decoration>
+                <IconCircle icon={icon} tone={isDestructive ? 'danger' : 'primary'} size={56} />
+              </Decoration>
+              <AppText role="heading" variant="heading" align="center" style={styles.line}>
                 {title}
               </AppText>
-              <AppText color="secondaryText" align="center">
+              <AppText color="secondaryText" align="center" style={styles.line}>
                 {message}
               </AppText>
             </Column>
@@ -81,6 +85,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.xl,
     paddingVertical: 56,
   },
+  wideContent: { paddingHorizontal: spacing.sm },
   dialog: {
     width: '100%',
     maxWidth: 380,
@@ -92,5 +97,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   header: { alignItems: 'center' },
-  title: { alignSelf: 'stretch' },
+  line: { alignSelf: 'stretch' },
 }));

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 
 import { CLOSE_REASONS } from './closeReasons';
-import { DefaultDialog } from './DefaultDialog';
+import { LossByDefaultButton } from './LossByDefaultButton';
 import { MatchHero } from './MatchHero';
 import { MatchMenu } from './MatchMenu';
 import { RequestStatus } from './RequestStatus';
@@ -35,13 +34,13 @@ function describeRequest(match, profileId) {
 
 /** A match that has not started: a request or a fixture, open or closed. */
 export function RequestView({ match }) {
-  const { profileId } = useMatchRole(match);
+  const { profileId, canScore } = useMatchRole(match);
   const { title, message, icon } = describeRequest(match, profileId);
   return (
     <Screen
       title={match.tournament_fixture_id ? 'Tournament match' : 'Match request'}
       actions={<MatchMenu match={match} />}
-      footer={<RequestActions match={match} />}
+      footer={(canScore || match.close_reason) && <RequestActions match={match} />}
     >
       <ScreenContent>
         <MatchHero match={match} label={describeMatchContext(match)} title={title} />
@@ -54,11 +53,10 @@ export function RequestView({ match }) {
 
 function RequestActions({ match }) {
   const navigation = useNavigation();
-  const { profileId, canScore } = useMatchRole(match);
+  const { profileId } = useMatchRole(match);
   const cancelMutation = useMatchAction(match.id, 'decline');
 
   if (match.close_reason) return <Button label="Done" onPress={navigation.goBack} />;
-  if (!canScore) return null;
   if (match.tournament_fixture_id) return <FixtureActions match={match} />;
   return (
     <>
@@ -79,8 +77,7 @@ function RequestActions({ match }) {
 
 function FixtureActions({ match }) {
   const startMutation = useMatchAction(match.id, 'accept');
-  const { disabledReason, buttonProps } = useSyncStatus(match.id);
-  const [isDefaultOpen, setIsDefaultOpen] = useState(false);
+  const { disabledReason } = useSyncStatus(match.id);
   return (
     <>
       {disabledReason && <Hint>Loss by Default {disabledReason}</Hint>}
@@ -89,14 +86,7 @@ function FixtureActions({ match }) {
         isPending={startMutation.isPending}
         onPress={startMutation.mutate}
       />
-      <Button
-        label="Loss by Default"
-        icon="lossByDefault"
-        variant="secondary"
-        {...buttonProps}
-        onPress={() => setIsDefaultOpen(true)}
-      />
-      {isDefaultOpen && <DefaultDialog match={match} onClose={() => setIsDefaultOpen(false)} />}
+      <LossByDefaultButton match={match} />
     </>
   );
 }

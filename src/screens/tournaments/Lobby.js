@@ -8,10 +8,10 @@ import { EntrantRow } from '../../components/tournaments/EntrantRow';
 import { Button } from '../../components/ui/Button';
 import { Chip } from '../../components/ui/Chip';
 import { Icon } from '../../components/ui/Icon';
-import { Fill, Row } from '../../components/ui/Layout';
+import { Fill, StackingRow } from '../../components/ui/Layout';
 import { ScreenList } from '../../components/ui/ScreenList';
 import { SectionTitle } from '../../components/ui/SectionTitle';
-import { StatTile } from '../../components/ui/StatTile';
+import { StatTile, StatTileRow } from '../../components/ui/StatTile';
 import { Touchable } from '../../components/ui/Touchable';
 import { FORMATS } from '../../config/formats';
 import { MIN_TOUCH_SIZE, spacing } from '../../styles/tokens';
@@ -37,32 +37,32 @@ export function Lobby({ tournament, isAdmin, onRefresh }) {
     .sort((first, second) => getSortIndex(first) - getSortIndex(second));
   const declinedCount = entrants.filter((item) => item.invitation_state === 'declined').length;
 
+  const inviteButton = (
+    <Button
+      label="Invite more"
+      icon="addMember"
+      variant="secondary"
+      isCompact
+      onPress={() => navigation.navigate('InvitePlayers', { tournamentId: tournament.id })}
+    />
+  );
   const header = (
     <>
       <TournamentHero tournament={tournament} isAdmin={isAdmin}>
         {isInviting && (
-          <Row gap="sm">
+          <StatTileRow>
             <StatTile label="Playing" value={tournament.entrant_count} color="success" />
             <StatTile label="Waiting" value={tournament.pending_count} />
             <StatTile label="Declined" value={declinedCount} />
-          </Row>
+          </StatTileRow>
         )}
       </TournamentHero>
       {isInviting && (
-        <Row>
+        <StackingRow trailing={canEdit && inviteButton}>
           <Fill>
             <SectionTitle>Players</SectionTitle>
           </Fill>
-          {canEdit && (
-            <Button
-              label="Invite more"
-              icon="addMember"
-              variant="secondary"
-              isCompact
-              onPress={() => navigation.navigate('InvitePlayers', { tournamentId: tournament.id })}
-            />
-          )}
-        </Row>
+        </StackingRow>
       )}
     </>
   );

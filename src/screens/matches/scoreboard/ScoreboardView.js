@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/ui/AppText';
-import { Button, ButtonRow } from '../../../components/ui/Button';
+import { ButtonRow } from '../../../components/ui/Button';
 import { LiveChip } from '../../../components/ui/Chip';
 import { Figure } from '../../../components/ui/Figure';
 import { Hint } from '../../../components/ui/Hint';
@@ -15,7 +15,7 @@ import { useSyncStatus } from '../../../hooks/useSyncStatus';
 import { useTheme } from '../../../hooks/useTheme';
 import { getSides } from '../../../utils/matchSides';
 import { AdminActionNote } from '../AdminActionNote';
-import { DefaultDialog } from '../DefaultDialog';
+import { LossByDefaultButton } from '../LossByDefaultButton';
 import { MatchMenu } from '../MatchMenu';
 import { SyncBanners } from '../SyncBanners';
 import { UndoRackButton } from '../UndoRackButton';
@@ -23,6 +23,8 @@ import { AbandonBanner } from './AbandonBanner';
 import { RackSheet } from './RackSheet';
 import { ScoreHalf } from './ScoreHalf';
 import { useRecentRemoteRack } from './useRecentRemoteRack';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { spacing } from '../../../styles/tokens';
 
 export function ScoreboardView({ match }) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
@@ -30,6 +32,9 @@ export function ScoreboardView({ match }) {
   const recentRemoteRack = useRecentRemoteRack(match);
   const [rackWinnerId, setRackWinnerId] = useState(null);
 
+  // With large text the controls scroll, because a footer and a banner would hide both halves.
+  const isLargeText = useIsLargeText();
+  const controls = canScore ? <ScoringControls match={match} /> : <SpectatorHint match={match} />;
   const actions = (
     <>
       <ConnectionIndicator matchId={match.id} />
@@ -41,10 +46,11 @@ export function ScoreboardView({ match }) {
     <Screen
       title={<ScoreboardTitle match={match} />}
       actions={actions}
-      footer={canScore ? <ScoringControls match={match} /> : <SpectatorHint match={match} />}
+      footer={!isLargeText && controls}
       hasOfflineBanner={false}
+      hasFooterDivider={false}
     >
-      <ScreenContent style={styles.content}>
+      <ScreenContent style={[styles.content, isLargeText && styles.contentWithControls]}>
         <SyncBanners match={match} />
         <AdminActionNote match={match} />
         {isPlayer && match.abandon_requested_by_id && <AbandonBanner match={match} />}
@@ -57,6 +63,7 @@ export function ScoreboardView({ match }) {
             onPress={canScore ? () => setRackWinnerId(side.id) : undefined}
           />
         ))}
+        {isLargeText && controls}
       </ScreenContent>
       {rackWinnerId && (
         <RackSheet
@@ -101,9 +108,8 @@ function SpectatorHint({ match }) {
 }
 
 function ScoringControls({ match }) {
-  const { disabledReason, buttonProps } = useSyncStatus(match.id);
+  const { disabledReason } = useSyncStatus(match.id);
   const hasIcons = !useIsNarrow();
-  const [isDefaultOpen, setIsDefaultOpen] = useState(false);
   return (
     <>
       <Hint>
@@ -112,20 +118,14 @@ function ScoringControls({ match }) {
       </Hint>
       <ButtonRow>
         <UndoRackButton match={match} icon={hasIcons && 'undo'} />
-        <Button
-          label="Loss by Default"
-          icon={hasIcons && 'lossByDefault'}
-          variant="secondary"
-          {...buttonProps}
-          onPress={() => setIsDefaultOpen(true)}
-        />
+        <LossByDefaultButton match={match} hasIcon={hasIcons} />
       </ButtonRow>
-      {isDefaultOpen && <DefaultDialog match={match} onClose={() => setIsDefaultOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   content: { gap: 10, paddingBottom: 0 },
+  contentWithControls: { paddingBottom: spacing.md },
   title: { letterSpacing: 1, textTransform: 'uppercase' },
 });
