@@ -5,11 +5,12 @@ import { AppText } from '../../../components/ui/AppText';
 import { Banner } from '../../../components/ui/Banner';
 import { Button } from '../../../components/ui/Button';
 import { Figure } from '../../../components/ui/Figure';
-import { Fill, Row } from '../../../components/ui/Layout';
+import { Decoration, Fill, Row } from '../../../components/ui/Layout';
 import { Monogram } from '../../../components/ui/Monogram';
 import { OptionRow } from '../../../components/ui/OptionRow';
 import { Sheet } from '../../../components/ui/Sheet';
 import { SPECIAL_EVENTS } from '../../../config/specialEvents';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { showToast } from '../../../services/toast';
 import { getDisplayedRacks, useMatchStore } from '../../../stores/matchStore';
 import { enqueueRack } from '../../../stores/rackQueue';
@@ -57,7 +58,9 @@ export function RackSheet({ match, winnerId, recentRemoteRack, onClose }) {
   return (
     <Sheet label={`Rack ${seq}`} onClose={closeSheet}>
       <Row style={styles.header}>
-        <Monogram name={winner.name} tone={winner.color} size={44} />
+        <Decoration>
+          <Monogram name={winner.name} tone={winner.color} size={44} />
+        </Decoration>
         <Fill>
           <AppText variant="label" color="secondaryText">
             Rack {seq}
@@ -66,9 +69,11 @@ export function RackSheet({ match, winnerId, recentRemoteRack, onClose }) {
             {winner.shortName} takes it
           </AppText>
         </Fill>
-        <Figure size={32} color="secondaryText">
-          {nextScores.join('–')}
-        </Figure>
+        <Decoration>
+          <Figure size={32} color="secondaryText">
+            {nextScores.join('–')}
+          </Figure>
+        </Decoration>
       </Row>
       {rackToAcknowledge ? (
         <>
@@ -92,6 +97,16 @@ export function RackSheet({ match, winnerId, recentRemoteRack, onClose }) {
 }
 
 function RackKindOptions({ loserName, onSelect }) {
+  // Large text makes the sheet scroll, and the usual choice must stay in view.
+  const isLargeText = useIsLargeText();
+  const wonRackButton = (
+    <Button
+      label="Won rack"
+      icon="check"
+      style={styles.wonRack}
+      onPress={() => onSelect('normal')}
+    />
+  );
   const options = [
     { kind: 'golden_break', description: 'Potted the black on the break' },
     { kind: 'whitewash', description: `${loserName} didn’t pot a ball` },
@@ -103,6 +118,7 @@ function RackKindOptions({ loserName, onSelect }) {
   ];
   return (
     <>
+      {isLargeText && wonRackButton}
       {options.map(({ kind, prefix = '', description }) => (
         <OptionRow
           key={kind}
@@ -113,12 +129,7 @@ function RackKindOptions({ loserName, onSelect }) {
           onPress={() => onSelect(kind)}
         />
       ))}
-      <Button
-        label="Won rack"
-        icon="check"
-        style={styles.wonRack}
-        onPress={() => onSelect('normal')}
-      />
+      {!isLargeText && wonRackButton}
     </>
   );
 }
