@@ -86,15 +86,14 @@ CACHES: dict[str, dict[str, Any]] = {
 
 CHANNEL_LAYERS: dict[str, dict[str, Any]] = {
     "default": {
-        "BACKEND": "chalkup.core.channel_layer.CancellableChannelLayer",
+        "BACKEND": "chalkup.core.channel_layer.SingleReaderChannelLayer",
         "CONFIG": {
-            # redis-py's default socket_timeout is shorter than the layer's blocking read, and its
-            # default pool has 100 connections.
-            "hosts": [{"address": REDIS_URL, "socket_timeout": 15, "max_connections": 1000}],
+            # redis-py's default pool has 100 connections.
+            "hosts": [{"address": REDIS_URL, "socket_timeout": 5, "max_connections": 1000}],
             # All sockets of a process share one queue, which drops frames when it is full.
             "capacity": 1000,
-            # Heartbeats renew a subscription. Those of a killed process expire after this time.
-            "group_expiry": 300,
+            # Consumers renew their subscriptions. A killed process's expire after this time.
+            "group_expiry": 420,
         },
     }
 }

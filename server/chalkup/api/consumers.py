@@ -1,11 +1,12 @@
 """WebSocket endpoints. The client offers the subprotocols `bearer` and `<token>`.
 
-Every message from the client is a heartbeat. It repeats the access check and the subscriptions,
-which repairs both after a lost message or a Redis restart.
+Every message from the client is a heartbeat. It repeats the access check, which repairs the
+subscriptions after a lost message.
 """
 
 import asyncio
 import logging
+import time
 from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import suppress
@@ -24,6 +25,7 @@ from redis.exceptions import RedisError
 
 from chalkup.accounts.models import DeviceToken
 from chalkup.accounts.tokens import find_device_token
+from chalkup.core.channel_layer import SingleReaderChannelLayer
 from chalkup.core.publishing import (
     encode_frame,
     get_access_topic,
@@ -42,6 +44,8 @@ ACCESS_DENIED_CLOSE_CODE = 4403
 SERVICE_UNAVAILABLE_CLOSE_CODE = 4503
 # Shorter than the 5 seconds for which the app and Daphne wait for a handshake.
 HANDLER_TIMEOUT_SECONDS = 4
+# The channel layer's `group_expiry` is this plus the 5 minutes for which a client may be silent.
+SUBSCRIPTION_RENEWAL_SECONDS = 120
 BACKING_SERVICE_ERRORS = (OperationalError, RedisError, TimeoutError)
 
 Result = TypeVar("Result")
@@ -63,8 +67,10 @@ async def run_query(function: Callable[[], Result]) -> Result:
 
 
 class AuthenticatedConsumer(AsyncWebsocketConsumer):
+    channel_layer: SingleReaderChannelLayer
     device_token: DeviceToken
     topics: frozenset[str] = frozenset()
+    renewal_deadline = 0.0
 
     def list_topics(self) -> set[str]:
         """Return the topics to subscribe to, or none if the token or the membership has ended.
@@ -89,6 +95,8 @@ class AuthenticatedConsumer(AsyncWebsocketConsumer):
         except Disconnected:
             # Daphne raises this for a frame that is sent during the closing handshake.
             logger.debug("The socket closed before a frame was sent.")
+        finally:
+            self.channel_layer.close_channel(self.channel_name)
 
         # After a failure here, the subscriptions end at the channel layer's `group_expiry`.
         with suppress(*BACKING_SERVICE_ERRORS):
@@ -133,10 +141,14 @@ class AuthenticatedConsumer(AsyncWebsocketConsumer):
         return bool(self.topics)
 
     async def set_topics(self, topics: frozenset[str]) -> None:
-        removed_topics, self.topics = self.topics - topics, topics
+        removed_topics, added_topics = self.topics - topics, topics - self.topics
+        self.topics = topics
+        if time.monotonic() >= self.renewal_deadline:
+            self.renewal_deadline = time.monotonic() + SUBSCRIPTION_RENEWAL_SECONDS
+            added_topics = topics
         for topic in removed_topics:
             await self.channel_layer.group_discard(topic, self.channel_name)
-        for topic in topics:
+        for topic in added_topics:
             await self.channel_layer.group_add(topic, self.channel_name)
 
     def list_permitted_topics(self) -> frozenset[str]:
@@ -210,13 +222,13 @@ class ProfileConsumer(AuthenticatedConsumer):
         return has_access
 
 
-class UnknownPathConsumer(AsyncWebsocketConsumer):
-    async def connect(self) -> None:
-        await self.close()
+async def refuse_socket(scope: Any, receive: Any, send: Any) -> None:
+    await receive()
+    await send({"type": "websocket.close"})
 
 
 websocket_urlpatterns: list[Any] = [
     path("ws/matches/<uuid:match_id>", MatchConsumer.as_asgi()),
     path("ws/profile", ProfileConsumer.as_asgi()),
-    re_path("", UnknownPathConsumer.as_asgi()),
+    re_path("", refuse_socket),
 ]

@@ -1,42 +1,67 @@
-"""The Redis channel layer, with calls that end and release their memory when they are cancelled.
+"""The Redis channel layer, with one reader for all the consumers of a process.
 
-redis-py writes each command inside `asyncio.wait_for`. Before Python 3.12, that function discards
-a cancellation which arrives just as the write completes, and the call continues. A consumer that
-closes at that moment would wait in `receive` until Daphne kills it.
+In the base class the consumers take turns to read, at four Redis commands a message. That is
+the first thing to fall behind under load.
 """
 
 import asyncio
-from collections.abc import Coroutine
-from typing import Any, TypeVar
+from typing import Any
 
 from channels_redis.core import RedisChannelLayer
 
-CANCEL_INTERVAL_SECONDS = 0.05
+# Shorter than the `socket_timeout` in the settings, which detects a Redis that does not reply.
+BLOCKING_READ_TIMEOUT_SECONDS = 2
+MAX_BATCH_SIZE = 100
 
-Result = TypeVar("Result")
 
+class SingleReaderChannelLayer(RedisChannelLayer):
+    """Supports one Redis host. The owner of a channel must call `close_channel`."""
 
-class CancellableChannelLayer(RedisChannelLayer):
+    def __init__(self, **config: Any) -> None:
+        super().__init__(**config)
+        self.queue_by_channel: dict[str, asyncio.Queue[Any]] = {}
+        self.reader: asyncio.Task[None] | None = None
+
+    async def new_channel(self, prefix: str = "specific") -> str:
+        channel: str = await super().new_channel(prefix)
+        self.queue_by_channel[channel] = asyncio.Queue()
+        if self.reader is None or self.reader.done():
+            redis_key = self.prefix + self.non_local_name(channel)
+            self.reader = asyncio.create_task(self._distribute_messages(redis_key))
+        return channel
+
+    def close_channel(self, channel: str) -> None:
+        del self.queue_by_channel[channel]
+
     async def receive(self, channel: str) -> Any:
+        """Return the channel's next message, or raise the error that stopped the reader."""
+        item = await self.queue_by_channel[channel].get()
+        if isinstance(item, Exception):
+            raise item
+        return item
+
+    async def _distribute_messages(self, redis_key: str) -> None:
         try:
-            return await run_cancellably(super().receive(channel))
-        except asyncio.CancelledError:
-            # The consumer has closed. The base class would keep its buffer for ever, and creates
-            # it again for a message that is already in Redis, for up to `expiry` seconds.
-            self.receive_buffer.pop(channel, None)
-            loop = asyncio.get_running_loop()
-            loop.call_later(self.expiry, self.receive_buffer.pop, channel, None)
-            raise
+            while self.queue_by_channel:
+                for message in await self._pop_messages(redis_key):
+                    self._enqueue_message(message)
+        except Exception as error:
+            # Messages and subscriptions may be lost, so every consumer has to reconnect.
+            for queue in self.queue_by_channel.values():
+                queue.put_nowait(error)
 
-    async def group_send(self, group: str, message: dict[str, Any]) -> None:
-        await run_cancellably(super().group_send(group, message))
+    def _enqueue_message(self, message: dict[str, Any]) -> None:
+        # `group_send` addresses a list of channels, and `send` a single one.
+        recipients = message.pop("__asgi_channel__")
+        for channel in recipients if isinstance(recipients, list) else [recipients]:
+            if channel in self.queue_by_channel:
+                self.queue_by_channel[channel].put_nowait(message)
 
-
-async def run_cancellably(coroutine: Coroutine[Any, Any, Result]) -> Result:
-    """Await `coroutine`. If the caller is cancelled, cancel `coroutine` until it ends."""
-    task = asyncio.create_task(coroutine)
-    try:
-        return await asyncio.shield(task)
-    finally:
-        while task.cancel():
-            await asyncio.wait([task], timeout=CANCEL_INTERVAL_SECONDS)
+    async def _pop_messages(self, redis_key: str) -> list[dict[str, Any]]:
+        """Wait for a message, and take the backlog behind it in the same round trip."""
+        pipeline = self.connection(0).pipeline(transaction=False)
+        pipeline.bzpopmin(redis_key, timeout=BLOCKING_READ_TIMEOUT_SECONDS)
+        pipeline.zpopmin(redis_key, MAX_BATCH_SIZE)
+        first_entry, backlog = await pipeline.execute()
+        entries = [first_entry[1:], *backlog] if first_entry else backlog
+        return [self.deserialize(content) for content, _score in entries]

@@ -226,3 +226,26 @@ async def test_socket_that_closes_during_a_send_ends_its_subscriptions(
     await socket.wait(TIMEOUT_SECONDS)
 
     group_discard.assert_any_await(get_match_topic(live_match.id), ANY)
+
+
+async def test_closed_socket_releases_its_channel(open_socket, admin):
+    socket = await open_socket(PROFILE_PATH, admin)
+
+    await socket.disconnect(timeout=TIMEOUT_SECONDS)
+
+    assert channel_layers["default"].queue_by_channel == {}
+
+
+@pytest.mark.parametrize(("renewal_seconds", "is_renewed"), [(0, True), (120, False)])
+async def test_heartbeat_renews_subscriptions_only_when_due(
+    open_socket, admin, monkeypatch, renewal_seconds, is_renewed
+):
+    monkeypatch.setattr("chalkup.api.consumers.SUBSCRIPTION_RENEWAL_SECONDS", renewal_seconds)
+    socket = await open_socket(PROFILE_PATH, admin)
+    group_add = AsyncMock()
+    monkeypatch.setattr(channel_layers["default"], "group_add", group_add)
+
+    await socket.send_heartbeat()
+    await socket.receive_until("pong")
+
+    assert group_add.called == is_renewed
