@@ -27,6 +27,13 @@ const developmentZone = {
   message: 'The production app does not import dev/.',
 };
 
+// Prettier turns a stray space between tags into `{' '}`, which only the browser preview accepts.
+const spaceOutsideText = {
+  selector:
+    "JSXElement[openingElement.name.name!='AppText'] > JSXExpressionContainer > Literal[value=' ']",
+  message: 'React Native renders a string only inside a text component.',
+};
+
 module.exports = defineConfig([
   { ignores: ['android', 'build', 'ios', 'server', '**/.expo', 'src/api/schema.d.ts'] },
   expoConfig,
@@ -46,7 +53,10 @@ module.exports = defineConfig([
   },
   {
     files: ['src/**'],
-    rules: { 'no-restricted-globals': ['error', '__DEV__', 'document', 'window'] },
+    rules: {
+      'no-restricted-globals': ['error', '__DEV__', 'document', 'window'],
+      'no-restricted-syntax': ['error', spaceOutsideText],
+    },
   },
   {
     files: ['*.config.js', 'dev/*.config.js', 'dev/scripts/**', 'e2e/**', 'benchmarks/**'],

@@ -3,7 +3,7 @@ import { Figure } from '../ui/Figure';
 import { Fill, Row } from '../ui/Layout';
 
 /** One side's name and score on a line of its own, for large text. */
-export function ScoreLine({ side }) {
+export function ScoreLine({ side, hasScore = true }) {
   return (
     <Row>
       <Fill>
@@ -11,10 +11,11 @@ export function ScoreLine({ side }) {
           {side.shortName}
         </AppText>
       </Fill>
-
-      <Figure size={32} color={side.color}>
-        {side.score}
-      </Figure>
+      {hasScore && (
+        <Figure size={32} color={side.color}>
+          {side.score}
+        </Figure>
+      )}
     </Row>
   );
 }

@@ -39,7 +39,7 @@ export function EntrantRow({ groupId, entrant, index, count, rank, status, subti
           {!isNarrow && <Monogram id={profileId} name={name} />}
           <RowText title={title.filter(Boolean).join(' ')} subtitle={subtitle} />
         </PlayerLink>
-      </StackingRow>{' '}
+      </StackingRow>
     </CardRow>
   );
 }

@@ -12,19 +12,16 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { MIN_TOUCH_SIZE } from '../../styles/tokens';
 import { getSides } from '../../utils/matchSides';
+import { formatCount } from '../../utils/text';
 
 /** Both players and the score. `getChip(side)` returns a player's `Chip` props, or null. */
 export function MatchHero({ match, label, title, getChip = () => null }) {
   const isLargeText = useIsLargeText();
   if (isLargeText) {
-    const hasStarted = match.started_at !== null;
-    const pairing = getSides(match)
-      .map((side) => side.shortName)
-      .join(' v ');
     return (
       <HeroCard>
-        <HeroText label={label} title={title} subtitle={!hasStarted && pairing} />
-        {hasStarted && <PlayerLines match={match} getChip={getChip} />}
+        <HeroText label={label} title={title} />
+        <PlayerLines match={match} getChip={getChip} />
       </HeroCard>
     );
   }
@@ -68,12 +65,13 @@ function PlayerColumn({ groupId, side, chip }) {
 }
 
 function PlayerLines({ match, getChip }) {
+  const hasStarted = match.started_at !== null;
   return getSides(match).map((side) => {
     const chip = getChip(side);
     return (
       <View key={side.id}>
-        <SideLink groupId={match.group_id} side={side}>
-          <ScoreLine side={side} />
+        <SideLink groupId={match.group_id} side={side} hasScore={hasStarted}>
+          <ScoreLine side={side} hasScore={hasStarted} />
         </SideLink>
         {chip && (
           <Row>
@@ -85,14 +83,14 @@ function PlayerLines({ match, getChip }) {
   });
 }
 
-/** Opens the side's stats. A former member has none. */
-function SideLink({ groupId, side, children }) {
+/** Opens the side's stats. A former member has none. With `hasScore`, the label has the score. */
+function SideLink({ groupId, side, hasScore = false, children }) {
   if (!side.isMember) return children;
   return (
     <PlayerLink
       groupId={groupId}
       profileId={side.id}
-      label={`${side.name}’s stats`}
+      label={hasScore ? `${side.name}, ${formatCount(side.score, 'rack')}` : `${side.name}’s stats`}
       style={styles.link}
     >
       {children}

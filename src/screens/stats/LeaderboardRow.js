@@ -119,12 +119,7 @@ function EventCounts({ row }) {
       {Object.entries(EVENT_STATS).map(([event, { icon, color }]) => (
         <View key={event} style={styles.event}>
           <Icon name={icon} size={13} color={color} />
-          <AppText
-            variant="small"
-            color="secondaryText"
-
-            style={styles.eventCount}
-          >
+          <AppText variant="small" color="secondaryText" style={styles.eventCount}>
             {row[event]}
           </AppText>
         </View>

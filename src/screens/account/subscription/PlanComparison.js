@@ -25,6 +25,7 @@ const SYMBOL_BY_VALUE = new Map([
 export function PlanComparison({ plans, currentPlanId, selectedPlanId, reason }) {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const currentPlanLabel = `Your plan is ${PLAN_NAMES[currentPlanId]}`;
   const renderCells = (renderContent) => (
     <View style={styles.row}>
       {plans.map((plan) => (
@@ -44,12 +45,12 @@ export function PlanComparison({ plans, currentPlanId, selectedPlanId, reason })
 
   return (
     <Card style={styles.table}>
-      {!isLargeText && (
-        <View
-          accessible
-          aria-label={`Your plan is ${PLAN_NAMES[currentPlanId]}`}
-          style={styles.row}
-        >
+      {isLargeText ? (
+        <AppText variant="captionStrong" color="success" style={styles.stackedLabel}>
+          {currentPlanLabel}
+        </AppText>
+      ) : (
+        <View accessible aria-label={currentPlanLabel} style={styles.row}>
           <AppText variant="label" color="secondaryText" style={styles.rowLabel}>
             Compare
           </AppText>

@@ -69,11 +69,9 @@ export function RackSheet({ match, winnerId, recentRemoteRack, onClose }) {
             {winner.shortName} takes it
           </AppText>
         </Fill>
-        <Decoration>
-          <Figure size={32} color="secondaryText">
-            {nextScores.join('–')}
-          </Figure>
-        </Decoration>
+        <Figure size={32} color="secondaryText">
+          {nextScores.join('–')}
+        </Figure>
       </Row>
       {rackToAcknowledge ? (
         <>
