@@ -22,7 +22,8 @@ from chalkup.core.circuit_breaker import CircuitBreaker
 
 logger = logging.getLogger(__name__)
 
-# Bounds the delay that a Redis which never replies adds to a request.
+# Bounds the delay that a Redis which never replies adds to a request. Python 3.11 can discard a
+# cancellation that coincides with a write; the layer's `socket_timeout` then ends the call.
 PUBLISH_TIMEOUT_SECONDS = 1
 
 # A request holds its database connection while it publishes. If every request waited for the
