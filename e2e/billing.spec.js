@@ -55,7 +55,11 @@ test('an admin who buys Club exports the standings for Excel', async ({ api, ope
   const { group, players } = await api.createGroupWithPlayers(['Zoë "Z", Lee', '=1+1']);
   const [playerA, playerB] = players;
   await api.createMatch({ group, playerA, playerB, state: 'confirmed' });
-  const phone = await openPhone(playerA, { path: `/groups/${group.id}/leaderboard` });
+  // A tap can miss a toast that is sliding in.
+  const phone = await openPhone(playerA, {
+    path: `/groups/${group.id}/leaderboard`,
+    reducedMotion: 'reduce',
+  });
   await getButton(phone, 'Export standings').tap();
   await getButton(phone, 'Switch to Club').tap();
   await getButton(phone, 'Grant').tap();

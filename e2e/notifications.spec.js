@@ -55,7 +55,8 @@ test('Mark all read clears the count on the profile’s other phone', async ({ o
 
 test('an admin’s banner opens the disputed match, which reads it', async ({ api, openPhone }) => {
   const { mia, priya, match } = await createMatchInGroup(() => ({ state: 'awaiting_confirm' }));
-  const phone = await openPhone(mia, { path: 'about:blank' });
+  // A tap can miss a banner that is sliding in.
+  const phone = await openPhone(mia, { path: 'about:blank', reducedMotion: 'reduce' });
   const subscription = phone
     .waitForEvent('websocket')
     .then((socket) => socket.waitForEvent('framereceived'));

@@ -23,6 +23,7 @@ test('the chosen theme overrides the system’s, also after a restart', async ({
   const phone = await openPhone(await api.createPlayer(), { path: '/settings' });
 
   await phone.getByRole('tab', { name: 'Light' }).tap();
+  await expect(phone.getByRole('tab', { name: 'Light', selected: true })).toBeVisible();
   await phone.reload();
 
   await expect(phone.getByRole('heading', { name: 'Theme' })).toHaveCSS('color', 'rgb(14, 23, 38)');

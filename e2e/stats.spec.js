@@ -104,6 +104,7 @@ test('the leaderboard remembers its format after a restart', async ({ api, openP
   const { group, players } = await api.createGroupWithPlayers();
   const phone = await openPhone(players[0], { path: `/groups/${group.id}/leaderboard` });
   await phone.getByRole('tab', { name: 'Race 9' }).tap();
+  await expect(phone.getByRole('tab', { name: 'Race 9', selected: true })).toBeVisible();
 
   await phone.reload();
 

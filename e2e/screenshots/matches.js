@@ -2,6 +2,7 @@ import { capture, captureText, expect, goOffline, goOnline, test } from '../supp
 import { getButton } from '../support/locators';
 import { createMatchInGroup } from '../support/matches';
 import { expectRackCount, getScoreHalf, scoreRack } from '../support/scoreboard';
+import { tapWhenSettled } from '../support/sheets';
 
 const getRaceToFive = ({ sam, priya }) => ({
   format: 'r5',
@@ -42,10 +43,10 @@ test('the scoreboard', async ({ openPhone }) => {
   await captureText(phone, 'Rack 6', 'scoreboard');
   await getScoreHalf(phone, sam).tap();
   await captureText(phone, 'Is this a different rack?', 'rack-sheet-recent-rack');
-  await getButton(phone, 'Yes, add another rack').tap();
+  await tapWhenSettled(getButton(phone, 'Yes, add another rack'));
   await captureText(phone, 'Won rack', 'rack-sheet');
   await goOffline(phone);
-  await getButton(phone, 'Won rack').tap();
+  await tapWhenSettled(getButton(phone, 'Won rack'));
   await expect(getButton(phone, 'Won rack')).toBeHidden();
   await captureText(phone, '1 rack saved', 'scoreboard-offline');
   await goOnline(phone);
@@ -112,7 +113,7 @@ test('abandoning', async ({ api, openPhone }) => {
   await captureText(phone, 'Priya wants to abandon', 'scoreboard-abandon-request');
   await getButton(phone, 'Match options').tap();
   await captureText(phone, 'End it with no winner', 'match-options');
-  await getButton(phone, 'Abandon match').tap();
+  await tapWhenSettled(getButton(phone, 'Abandon match'));
   await expect(phone.getByText('End it with no winner')).toBeHidden();
   await captureText(phone, 'Abandon this match?', 'abandon-dialog');
   await getButton(phone, 'Abandon match').tap();

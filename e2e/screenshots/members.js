@@ -1,5 +1,6 @@
 import { capture, expect, runManagementCommand, test } from '../support';
 import { getButton } from '../support/locators';
+import { waitUntilSettled } from '../support/sheets';
 
 async function openMembers({ api, openPhone }, email) {
   const player = await api.signIn(email);
@@ -9,11 +10,9 @@ async function openMembers({ api, openPhone }, email) {
   return phone;
 }
 
-/** Waits for the opening animation too, because a sheet does not scroll until that ends. */
 async function openSheet(phone, menu) {
   await getButton(phone, menu).tap();
-  await expect(phone.getByRole('dialog')).toBeInViewport();
-  await phone.getByRole('dialog').hover({ position: { x: 8, y: 8 } });
+  await waitUntilSettled(phone.getByRole('dialog'));
 }
 
 /** Captures the dialog that `option` opens from the sheet of `menu`. */

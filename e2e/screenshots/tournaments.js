@@ -1,5 +1,6 @@
 import { api, capture, captureText, expect, test } from '../support';
 import { expectText, getButton } from '../support/locators';
+import { tapWhenSettled } from '../support/sheets';
 import {
   acceptInvitations,
   createClub,
@@ -168,7 +169,7 @@ test('tournament organiser tools', async ({ openPhone }) => {
   await getButton(phone, 'Back').tap();
   await getButton(phone, 'Tournament options').tap();
   await captureText(phone, 'Cancel tournament', 'tournament-menu');
-  await getButton(phone, 'Cancel tournament').tap();
+  await tapWhenSettled(getButton(phone, 'Cancel tournament'));
   await captureText(phone, 'Keep it', 'tournament-cancel-dialog');
   await phone
     .getByRole('dialog', { name: /^Cancel/ })

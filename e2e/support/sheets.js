@@ -2,12 +2,16 @@
 const MAX_FULL_HEIGHT_TOP = 100;
 
 /**
- * Taps `control` once no sheet is sliding. A sheet starts to move several frames after its content
- * changes, so Playwright's own two-frame stability check can pass, and the tap then misses.
+ * Waits until `element` is rendered and no sheet is sliding. A sheet starts to move several frames
+ * after its content changes, so Playwright's own two-frame stability check can pass too early.
  */
+export async function waitUntilSettled(element) {
+  await element.waitFor();
+  await element.page().waitForFunction(areSheetsSettled, MAX_FULL_HEIGHT_TOP);
+}
+
 export async function tapWhenSettled(control) {
-  await control.waitFor();
-  await control.page().waitForFunction(areSheetsSettled, MAX_FULL_HEIGHT_TOP);
+  await waitUntilSettled(control);
   await control.tap();
 }
 

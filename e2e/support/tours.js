@@ -3,6 +3,7 @@
 import { api } from './api';
 import { expectText, getButton } from './locators';
 import { getScoreHalf } from './scoreboard';
+import { tapWhenSettled } from './sheets';
 import { inviteToTournament, listReadyFixtures, playFixture, startTournament } from './tournaments';
 
 const GROUP_NAME = 'The Hammersmith & Wandsworth Pool League';
@@ -40,7 +41,7 @@ async function startTour({ openPhone, inspect }, player, path) {
       await inspectText(text, screenName);
     },
     async inspectButton(buttonName, text, screenName) {
-      await getButton(phone, buttonName).tap();
+      await tapWhenSettled(getButton(phone, buttonName));
       await inspectText(text, screenName);
     },
     async inspectTab(tabName, text, screenName) {
