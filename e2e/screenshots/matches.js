@@ -67,7 +67,7 @@ test('the scoreboard with long names in a Race to 9', async ({ api, openPhone })
   const racks = [...Array(8).fill(playerA), { winner: playerB, kind: 'black_ball_loss' }];
   const match = await api.createMatch({ group, playerA, playerB, format: 'r9', racks });
   const phone = await openPhone(playerB, { path: `/matches/${match.id}` });
-  await captureText(phone, 'On the hill', 'scoreboard-long-names');
+  await captureText(phone, 'Rack 10', 'scoreboard-long-names');
   await api.addRack(playerA, match);
   await captureText(phone, 'Confirm result', 'confirm-result-long-names');
 });
