@@ -1,7 +1,7 @@
 """The Redis channel layer, with one reader for all the consumers of a process.
 
-In the base class the consumers take turns to read, at four Redis commands a message. That is
-the first thing to fall behind under load.
+In the base class the consumers take turns to read, at four Redis commands a message, which
+limits the throughput of a loaded process.
 """
 
 import asyncio
